@@ -1,0 +1,3 @@
+export * from './phonetics/inventory';
+export * from './phonetics/transcription';
+export type * from './types';
