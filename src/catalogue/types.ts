@@ -73,6 +73,8 @@ export interface PhoneticSymbol {
   languageCode: LanguageCode;
   glyph: string;
   group: SymbolGroup;
+  /** What counts as this symbol in a word: any one of these phones, sequences ("ɑ ɹ") or marks. */
+  phones: string[];
   order: number;
   /** Position in the language's teaching order. */
   teachingOrder: number;
