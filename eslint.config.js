@@ -23,7 +23,10 @@ module.exports = defineConfig([
     files: ['{src,tools,plugins}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}'],
     rules: {
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['makeStyles'] },
+      ],
       'import/no-restricted-paths': ['error', { zones: layering }],
     },
   },

@@ -1,0 +1,24 @@
+export { announce, useFontScale } from '@/device/presentation';
+
+export * from './button';
+export * from './dialog';
+export * from './entry';
+export * from './icon';
+export * from './ipa';
+export * from './layout';
+export * from './score-tone';
+export * from './scores';
+export * from './screen';
+export { fontFor } from './scripts';
+export * from './search-field';
+export * from './segments';
+export * from './slider';
+export * from './states';
+export * from './swipe-row';
+export * from './switch';
+export { Text } from './text';
+export * from './theme';
+export * from './toast';
+export { dismissToast, showToast } from './toast-queue';
+export * from './tokens';
+export * from './touchable';

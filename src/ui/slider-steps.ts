@@ -1,0 +1,11 @@
+export interface SliderRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+/** The nearest step inside the range, free of floating-point dust (0.7, not 0.7000000000000001). */
+export function snapToStep(value: number, { min, max, step }: SliderRange): number {
+  const stepped = min + Math.round((value - min) / step) * step;
+  return Number(Math.min(max, Math.max(min, stepped)).toFixed(6));
+}
