@@ -1338,6 +1338,10 @@
     - heard: ɸ
       tip: Keep your lips from narrowing the air, even before oo. The breath comes from your throat.
   across:
+    fr:
+      glyph: '*h'
+      same: false
+      note: French never sounds an h, even an h aspiré. In English you really breathe out.
     de:
       glyph: h
       same: true
@@ -1677,9 +1681,9 @@
       same: true
       note: The catch in be-achten. German puts it before vowels, and English uses it for t.
     ja:
-      glyph: ʔ
+      glyph: っ
       same: false
-      note: Like the catch at the end of あっ.
+      note: Like the catch at the end of あっ, where the throat closes and no consonant follows.
   examples:
     [kitten-glottal, written-glottal, curtain-glottal, certain-glottal, fountain-glottal, forgotten-glottal]
 
