@@ -1,0 +1,11 @@
+export { loadModel, loadReferences } from './assets/scoring-assets';
+export { readAsset } from './assets/read-asset';
+export type { AssetModule } from './assets/types';
+export { stopPlayback, usePlaying, type PlaybackEnd } from './audio/turns';
+export { haptic, type HapticKind } from './haptics';
+export { microphone } from './microphone/microphone';
+export { playAsset, playHum, playSamples } from './playback/play';
+export type { Voice } from './speech/choose-voices';
+export { speak, type Utterance } from './speech/speak';
+export { useVoices, type LanguageVoices } from './speech/voices';
+export { MICROPHONE_GUIDANCE, openSystemSettings, VOICE_GUIDANCE } from './system-settings';

@@ -1,0 +1,84 @@
+import { Latch } from '../audio/latch';
+import { CAPTURE_PROCESSOR, CAPTURE_WORKLET } from './capture-worklet';
+import {
+  BUFFER_FRAMES,
+  LAST_BUFFER_WAIT_MS,
+  type CaptureEnd,
+  type Microphone,
+  type SampleListener,
+} from './types';
+
+// Each of these would change the very sounds that are being scored.
+const CONSTRAINTS = { audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } };
+
+/** Some browsers still say "prompt" after the learner has answered for this visit. */
+let answerThisVisit: 'granted' | 'denied' | undefined;
+
+const isRefusal = (error: unknown): boolean =>
+  error instanceof DOMException && error.name === 'NotAllowedError';
+const closeStream = (stream: MediaStream): void => stream.getTracks().forEach((track) => track.stop());
+
+async function createCaptureNode(context: AudioContext): Promise<AudioWorkletNode> {
+  const url = URL.createObjectURL(new Blob([CAPTURE_WORKLET], { type: 'text/javascript' }));
+  await context.audioWorklet.addModule(url).finally(() => URL.revokeObjectURL(url));
+  return new AudioWorkletNode(context, CAPTURE_PROCESSOR, { numberOfOutputs: 0 });
+}
+
+async function stream(
+  node: AudioWorkletNode,
+  input: MediaStream,
+  onSamples: SampleListener,
+  end: Latch<CaptureEnd>,
+): Promise<void> {
+  const context = node.context as AudioContext;
+  const drained = new Latch<true>();
+  const interrupt = (): void => end.set('interrupted');
+
+  // A headset that is pulled out ends the track; a call mutes it.
+  for (const track of input.getTracks()) track.onended = track.onmute = interrupt;
+  node.port.onmessage = ({ data }: MessageEvent<Float32Array>) => {
+    if (data.length > 0) onSamples(data, context.sampleRate);
+    if (data.length < BUFFER_FRAMES) drained.set(true);
+  };
+  context.createMediaStreamSource(input).connect(node);
+  // Safari starts a context only now that the page is capturing.
+  context.resume().catch(interrupt);
+
+  await end.promise;
+  node.port.postMessage('stop');
+  await drained.within(LAST_BUFFER_WAIT_MS, true);
+  node.port.onmessage = null;
+}
+
+export const platformMicrophone: Microphone = {
+  async requestAccess() {
+    const { state } = await navigator.permissions.query({ name: 'microphone' });
+    if (state !== 'prompt') return state;
+    if (answerThisVisit) return answerThisVisit;
+    try {
+      closeStream(await navigator.mediaDevices.getUserMedia(CONSTRAINTS));
+      answerThisVisit = 'granted';
+      return 'just-granted';
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      return (answerThisVisit = 'denied');
+    }
+  },
+
+  async capture(onSamples, end) {
+    const context = new AudioContext();
+    let input: MediaStream | undefined;
+    try {
+      // The node comes first, so that nothing is lost between opening the microphone and listening to it.
+      const node = await createCaptureNode(context);
+      if (end.isSet) return;
+      input = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+      await stream(node, input, onSamples, end);
+    } catch (error) {
+      end.set(isRefusal(error) ? 'permission-denied' : 'unavailable');
+    } finally {
+      if (input) closeStream(input);
+      void context.close();
+    }
+  },
+};
