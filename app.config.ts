@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-status-bar',
     'expo-sharing',
+    './plugins/with-no-icloud-backup.ts',
     [
       'expo-splash-screen',
       {

@@ -10,6 +10,7 @@ const SOURCES = [
   'src',
   'assets',
   'public',
+  'plugins',
   'tools/web',
   'app.config.ts',
   'babel.config.js',
