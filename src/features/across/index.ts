@@ -1,0 +1,1 @@
+export { AcrossLanguages } from './across-languages';

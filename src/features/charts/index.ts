@@ -1,0 +1,2 @@
+export { KanaTable } from './kana-table';
+export { SymbolChart } from './symbol-chart';

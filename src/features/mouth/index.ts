@@ -1,0 +1,2 @@
+export { MouthCorrection } from './mouth-correction';
+export { MouthPlate } from './mouth-plate';

@@ -1,0 +1,94 @@
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useSpeech } from '@/features/playback';
+import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { ExampleEntry } from '@/features/symbols/example-entry';
+import { LANGUAGE_CODES, LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
+import { announce, EmptyState, Entry, Section, Text } from '@/ui';
+
+import { search, type SearchResults } from './search';
+
+const MAX_WORDS = 25;
+/** A screen reader should hear the count once typing pauses, not at every key. */
+const ANNOUNCE_AFTER_MS = 800;
+
+const SUGGESTIONS: Record<LanguageCode, string> = {
+  en: 'Try a word (ship), a spelling (th), a symbol (ɪ) or a transcription (/ʃip/).',
+  fr: 'Try a word (lune), a spelling (eau), a symbol (ø) or an English meaning (water).',
+  ja: 'Try a kana (つ), a word (かさ or 傘), a symbol (ɕ) or an English meaning (rain).',
+  de: 'Try a word (Licht), a spelling (sch), a symbol (ç) or an English meaning (house).',
+};
+
+const countOf = ({ symbols, examples }: SearchResults): number => symbols.length + examples.length;
+
+interface SearchResultListProps {
+  query: string;
+  language: LanguageCode;
+  onLanguage: (language: LanguageCode) => void;
+}
+
+export function SearchResultList({ query, language, onLanguage }: SearchResultListProps): ReactElement {
+  const speech = useSpeech(language);
+  const results = useMemo(() => search(query, language), [query, language]);
+  const isBlank = query.trim() === '';
+  useEffect(() => {
+    if (isBlank) return;
+    const timer = setTimeout(() => announce(`${countOf(results)} found`), ANNOUNCE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isBlank, results]);
+
+  if (isBlank || countOf(results) === 0) {
+    const elsewhere = LANGUAGE_CODES.find((code) => countOf(search(query, code)) > 0);
+    // Not centred in the page, where the keyboard would cover it.
+    return (
+      <View>
+        <EmptyState
+          title={isBlank ? 'Look up a sound' : `Nothing in ${LANGUAGE_NAMES[language]}`}
+          message={SUGGESTIONS[language]}
+          action={
+            elsewhere && {
+              label: `Show it in ${LANGUAGE_NAMES[elsewhere]}`,
+              onPress: () => onLanguage(elsewhere),
+            }
+          }
+        />
+      </View>
+    );
+  }
+  const { symbols, examples } = results;
+  return (
+    <>
+      {symbols.length > 0 && (
+        <Section title="Symbols">
+          {symbols.map((symbol) => (
+            <Entry
+              key={symbol.id}
+              testID={`found-${symbol.id}`}
+              label={symbol.name}
+              onPress={() => openSymbol(symbol.id)}
+              leading={<SymbolGlyph symbol={symbol} />}
+              title={<Text>{symbol.name}</Text>}
+              detail={symbol.spellings.join(', ')}
+              chevron
+            />
+          ))}
+        </Section>
+      )}
+      {examples.length > 0 && (
+        <Section
+          title="Words"
+          action={
+            examples.length > MAX_WORDS && (
+              <Text variant="gloss">{`first ${MAX_WORDS} of ${examples.length}`}</Text>
+            )
+          }
+        >
+          {examples.slice(0, MAX_WORDS).map((example) => (
+            <ExampleEntry key={example.id} example={example} speech={speech} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
