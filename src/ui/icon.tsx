@@ -10,6 +10,7 @@ const STAR = 'M12 3.2l2.6 5.9 6.4.6-4.8 4.3 1.4 6.3L12 17l-5.6 3.3 1.4-6.3L3 9.7
 /** Pen strokes on a 24 unit square. */
 const STROKES = {
   back: 'M20 12H4M10 6l-6 6 6 6',
+  previous: 'M15 5l-7 7 7 7',
   forward: 'M9 5l7 7-7 7',
   down: 'M5 9l7 7 7-7',
   up: 'M5 15l7-7 7 7',

@@ -33,6 +33,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for a screen that brings its own list. */
   scroll?: boolean;
+  /** When this changes, the page starts again from its top. */
+  pageKey?: string;
   children: ReactNode;
 }
 
@@ -44,6 +46,7 @@ export function Screen({
   actions,
   footer,
   scroll = true,
+  pageKey,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles(makeStyles);
@@ -84,6 +87,7 @@ export function Screen({
       </Column>
       {scroll ? (
         <ScrollView
+          key={pageKey}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
           contentContainerStyle={[styles.grow, { paddingBottom: space(6) + (footer ? 0 : bottomInset) }]}

@@ -11,7 +11,9 @@ const ACTION_DURATION_MS = 8000;
 
 let current: Toast | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let hosts: string[] = [];
 const listeners = new Set<() => void>();
+const notify = (): void => listeners.forEach((listener) => listener());
 
 function replace(next: Toast | null, acted: boolean): void {
   const closing = current;
@@ -23,7 +25,7 @@ function replace(next: Toast | null, acted: boolean): void {
       next.durationMs ?? (next.action ? ACTION_DURATION_MS : PLAIN_DURATION_MS),
     );
   }
-  listeners.forEach((listener) => listener());
+  notify();
   if (acted) closing?.action?.onPress();
   closing?.onClose?.(acted);
 }
@@ -32,7 +34,18 @@ function replace(next: Toast | null, acted: boolean): void {
 export const showToast = (toast: Toast): void => replace(toast, false);
 export const dismissToast = (): void => replace(null, false);
 export const takeToastAction = (): void => replace(null, true);
-export const currentToast = (): Toast | null => current;
+
+/** Only the host that was added last, and so lies on top, shows the toast. */
+export const toastFor = (host: string): Toast | null => (hosts.at(-1) === host ? current : null);
+
+export function addToastHost(host: string): () => void {
+  hosts = [...hosts, host];
+  notify();
+  return () => {
+    hosts = hosts.filter((other) => other !== host);
+    notify();
+  };
+}
 
 export function subscribeToToasts(listener: () => void): () => void {
   listeners.add(listener);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
+import { type ReactElement, useEffect, useId, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,25 +8,27 @@ import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { useStyles } from './theme';
-import { currentToast, dismissToast, subscribeToToasts, takeToastAction } from './toast-queue';
+import { addToastHost, dismissToast, subscribeToToasts, takeToastAction, toastFor } from './toast-queue';
 import { type Colours, CORNER, space } from './tokens';
 import { Touchable } from './touchable';
 
 /** Clears a tab bar or a footer. */
 const LIFT = 84;
 
-/** Draws the current toast. Mounted once, above every screen. */
-export function ToastHost(): ReactElement {
+/** Draws the current toast. One lies above every screen, and a sheet that would cover it brings its own. */
+export function ToastHost({ lift = LIFT }: { lift?: number }): ReactElement {
   const styles = useStyles(makeStyles);
   const { bottom } = useSafeAreaInsets();
-  const toast = useSyncExternalStore(subscribeToToasts, currentToast);
+  const host = useId();
+  useEffect(() => addToastHost(host), [host]);
+  const toast = useSyncExternalStore(subscribeToToasts, () => toastFor(host));
   useEffect(() => {
     if (toast)
       announceOnPhone(toast.action ? `${toast.message}. ${toast.action.label} is available.` : toast.message);
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + LIFT }]}>
+    <View role="status" style={[styles.host, { bottom: bottom + lift }]}>
       {toast && (
         <Column>
           <View style={styles.toast}>

@@ -1,0 +1,1 @@
+export { SymbolListScreen as default } from '@/features/symbols/symbol-list-screen';

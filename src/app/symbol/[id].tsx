@@ -1,0 +1,1 @@
+export { SymbolDetailScreen as default } from '@/features/symbols/symbol-detail-screen';

@@ -1,0 +1,2 @@
+export * from './accent-pattern';
+export * from './morae';

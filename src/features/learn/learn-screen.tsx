@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LANGUAGES } from '@/catalogue';
+import { useSettings } from '@/storage';
+import { IconButton, Screen } from '@/ui';
+
+import { LanguageEntry } from './language-entry';
+
+export function LearnScreen(): ReactElement {
+  const { lastLanguage } = useSettings();
+  const search = (): void => router.push({ pathname: '/search', params: { language: lastLanguage ?? 'en' } });
+  return (
+    <Screen title="Learn" actions={<IconButton icon="search" label="Search" onPress={search} />}>
+      {LANGUAGES.map((language) => (
+        <LanguageEntry key={language.code} language={language} lastUsed={language.code === lastLanguage} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './missing-voice-notice';
+export * from './use-speech';
+export * from './hum';

@@ -1,0 +1,2 @@
+export type * from './outcome';
+export * from './result-sheet';

@@ -1,0 +1,137 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { playSamples, stopPlayback } from '@/device';
+import { MouthCorrection } from '@/features/mouth';
+import type { Speech } from '@/features/playback';
+import { PASS_SCORE } from '@/scoring';
+import { useSettings } from '@/storage';
+import { announce, Button, LARGE_TEXT, Row, Sheet, space, Stack, Text, useFontScale } from '@/ui';
+
+import type { Outcome } from './outcome';
+import { PhoneAdvice } from './phone-advice';
+import { firstSubstitution } from './phone-marks';
+import { PhoneRow } from './phone-row';
+import { PitchPlot } from './pitch-plot';
+import { announcementOf } from './result-wording';
+import { ScoreSummary } from './score-summary';
+import { TipList } from './tip-list';
+
+/** A phone cut exactly at its edges is too short to recognise. */
+const PHONE_MARGIN_MS = 40;
+
+interface ResultSheetProps {
+  outcome: Outcome;
+  speech: Speech;
+  nextLabel: string;
+  onRetry: () => void;
+  onNext: () => void;
+  onClose: () => void;
+}
+
+export function ResultSheet({
+  outcome,
+  speech,
+  nextLabel,
+  onRetry,
+  onNext,
+  onClose,
+}: ResultSheetProps): ReactElement {
+  const { word, focus, assessment, tips, samples } = outcome;
+  const { keepRecordings, volume } = useSettings();
+  const [selected, setSelected] = useState<number | null>(null);
+  const largeText = useFontScale() > LARGE_TEXT;
+  useEffect(() => announce(announcementOf({ word, assessment, tips })), [word, assessment, tips]);
+
+  const playPhone = (index: number): void => {
+    const { startMs, endMs, heard } = assessment.phones[index];
+    if (!keepRecordings || heard === '') return;
+    void playSamples({
+      samples,
+      volume,
+      startMs: Math.max(0, startMs - PHONE_MARGIN_MS),
+      endMs: endMs + PHONE_MARGIN_MS,
+    });
+  };
+  const select = (index: number): void => {
+    setSelected(index);
+    playPhone(index);
+  };
+  const leaving = (leave: () => void) => (): void => {
+    stopPlayback();
+    leave();
+  };
+
+  const passed = assessment.total >= PASS_SCORE;
+  const corrected = assessment.phones[selected ?? firstSubstitution(assessment) ?? -1];
+  const playback = (
+    <Row wrap>
+      <Button
+        kind="plain"
+        icon="play"
+        label="Play mine"
+        disabled={!keepRecordings}
+        onPress={() => playSamples({ samples, volume })}
+        style={styles.half}
+      />
+      <Button
+        kind="plain"
+        icon="speaker"
+        label="Play standard"
+        disabled={!speech.available}
+        onPress={() => speech.playWord(word)}
+        style={styles.half}
+      />
+    </Row>
+  );
+  return (
+    <Sheet
+      title="Result"
+      onClose={leaving(onClose)}
+      footer={
+        <Stack gap={1}>
+          {!largeText && playback}
+          <Row gap={2} wrap style={largeText && styles.alone}>
+            <Button
+              kind={passed ? 'outline' : 'primary'}
+              icon={largeText ? undefined : 'retry'}
+              label="Retry"
+              onPress={onRetry}
+              style={styles.half}
+            />
+            <Button
+              kind={passed ? 'primary' : 'outline'}
+              label={nextLabel}
+              onPress={leaving(onNext)}
+              style={styles.half}
+            />
+          </Row>
+        </Stack>
+      }
+    >
+      <ScoreSummary assessment={assessment} previousTotal={outcome.previousTotal} />
+      {/* With large text, the footer keeps only what must be one touch away. */}
+      {largeText && playback}
+      <PhoneRow outcome={outcome} selected={selected} onSelect={select} />
+      {selected === null ? (
+        <Text variant="gloss" align="center">
+          {keepRecordings
+            ? 'Tap a sound for its advice, and to hear how you said it.'
+            : 'Tap a sound for its advice.'}
+        </Text>
+      ) : (
+        <PhoneAdvice outcome={outcome} index={selected} />
+      )}
+      <TipList tips={tips} language={word.languageCode} ratedWhole={focus?.feature === 'word'} />
+      {corrected?.heard ? (
+        <MouthCorrection language={word.languageCode} asked={corrected.ipa} heard={corrected.heard} />
+      ) : null}
+      {assessment.curves && <PitchPlot word={word} curves={assessment.curves} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: '40%' },
+  alone: { marginTop: space(2) },
+});

@@ -1,0 +1,46 @@
+import { nearestSymbolForPhone } from '@/catalogue';
+import { type LanguageCode, PASS_SCORE, PRAISE_SCORE } from '@/scoring';
+
+import type { Outcome } from './outcome';
+import { markPhone } from './phone-marks';
+
+export function verdictOf(total: number): string {
+  if (total >= PRAISE_SCORE) return 'Excellent';
+  return total >= PASS_SCORE ? 'Clear' : 'Not yet';
+}
+
+export function describeChange(total: number, previousTotal: number | null): string {
+  if (previousTotal === null) return 'First try at this word';
+  if (total === previousTotal) return 'Same as your last try';
+  return `${total > previousTotal ? 'Up' : 'Down'} ${Math.abs(total - previousTotal)} since your last try`;
+}
+
+export const nameOfPhone = (ipa: string, language: LanguageCode): string =>
+  nearestSymbolForPhone(ipa, language)?.name ?? ipa;
+
+/** A phone's mark in words, since screen readers cannot read IPA. */
+export function describePhone({ assessment, word }: Outcome, index: number): string {
+  const { ipa, score, heard, added, addedBefore } = assessment.phones[index];
+  const { verdict, note } = markPhone(assessment, index);
+  const name = (phone: string): string => nameOfPhone(phone, word.languageCode);
+  const extra = added ?? addedBefore;
+  const remark = heard
+    ? `sounded closer to ${name(heard)}`
+    : extra && note?.startsWith('+')
+      ? `with an added ${name(extra)}`
+      : note;
+  return [`${name(ipa)}: ${verdict}`, score, remark].filter((part) => part !== undefined).join(', ');
+}
+
+/** A tip as a screen reader should say it: each /phone/ by its name. */
+export function spokenTip(text: string, language: LanguageCode): string {
+  return text.replace(
+    /\/([^/\s]+)\//g,
+    (written, ipa: string) => nearestSymbolForPhone(ipa, language)?.name ?? written,
+  );
+}
+
+export function announcementOf({ assessment, tips, word }: Omit<Outcome, 'samples'>): string {
+  const advice = tips.map(({ text }) => spokenTip(text, word.languageCode));
+  return [`Score ${assessment.total} out of 100.`, ...advice].join(' ');
+}

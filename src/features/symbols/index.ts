@@ -1,0 +1,3 @@
+export * from './routes';
+export * from './symbol-glyph';
+export * from './word-gloss';

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { PhoneticSymbol } from '@/catalogue';
+import { useIsFavourite, useSymbolStats } from '@/storage';
+import {
+  type Colours,
+  COLUMN_WIDTH,
+  Icon,
+  PAGE_MARGIN,
+  ScoreBadge,
+  space,
+  Text,
+  Touchable,
+  useFontScale,
+  useStyles,
+} from '@/ui';
+
+import { openSymbol } from './routes';
+import { SymbolGlyph } from './symbol-glyph';
+
+const MIN_TILE_WIDTH = 80;
+const MAX_COLUMNS = 6;
+
+export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactElement {
+  const styles = useStyles(makeStyles);
+  const width = Math.min(COLUMN_WIDTH, useWindowDimensions().width - 2 * PAGE_MARGIN);
+  const fitting = Math.floor(width / (MIN_TILE_WIDTH * Math.max(1, useFontScale())));
+  const columns = Math.min(MAX_COLUMNS, Math.max(2, fitting));
+  const rows = Array.from({ length: Math.ceil(symbols.length / columns) }, (_, row) =>
+    symbols.slice(row * columns, (row + 1) * columns),
+  );
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <View key={row[0].id} style={styles.row}>
+          {row.map((symbol, column) => (
+            <View
+              key={symbol.id}
+              style={[
+                styles.cell,
+                { width: `${100 / columns}%` },
+                index === 0 && styles.top,
+                column === 0 && styles.left,
+              ]}
+            >
+              <SymbolTile symbol={symbol} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function SymbolTile({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
+  const styles = useStyles(makeStyles);
+  const best = useSymbolStats(symbol.id)?.bestScore ?? null;
+  const favourite = useIsFavourite(symbol.id);
+  const { word } = symbol.examples[0];
+  const standing = best === null ? 'not practised' : `best score ${best}`;
+  return (
+    <Touchable
+      testID={`symbol-${symbol.id}`}
+      label={`${symbol.name}, ${standing}${favourite ? ', favourite' : ''}`}
+      onPress={() => openSymbol(symbol.id)}
+      style={styles.tile}
+    >
+      <SymbolGlyph symbol={symbol} variant="tile" />
+      <Text variant="gloss" align="center" numberOfLines={1}>
+        {word.text}
+      </Text>
+      <ScoreBadge score={best} variant="label" />
+      {favourite && (
+        <View style={styles.star}>
+          <Icon name="star-filled" size={13} tone="rubric" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const makeStyles = (colours: Colours) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row' },
+    cell: { borderRightWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
+    top: { borderTopWidth: 1 },
+    left: { borderLeftWidth: 1 },
+    tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space(1), paddingVertical: space(1.5) },
+    star: { position: 'absolute', top: space(1.5), right: space(1.5) },
+  });

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PhoneticSymbol } from '@/catalogue';
+import type { Speech } from '@/features/playback';
+import { useSymbolStats } from '@/storage';
+import { Button, Ipa, Row, ScoreBadge, space, Stack, Text } from '@/ui';
+
+import { SymbolGlyph } from './symbol-glyph';
+
+/** The head of a symbol's entry: the symbol, its name, how it is written and how the learner has done. */
+export function SymbolHeading({ symbol, speech }: { symbol: PhoneticSymbol; speech: Speech }): ReactElement {
+  const { name, spellings, british, kana, sampleSyllable } = symbol;
+  const stats = useSymbolStats(symbol.id);
+  return (
+    <Stack gap={1}>
+      <Row justify="space-between" gap={2} wrap style={styles.top}>
+        <SymbolGlyph symbol={symbol} variant="symbol" tone="rubric" />
+        <Button
+          kind="outline"
+          icon="speaker"
+          label="Listen"
+          spoken="Listen to the sound"
+          disabled={!speech.available}
+          onPress={() => speech.playText(sampleSyllable, symbol.id)}
+        />
+      </Row>
+      <Text variant="heading" heading={2}>
+        {name}
+      </Text>
+      {kana ? <Fact term="kana">{kana.join('・')}</Fact> : <Fact term="spelt">{spellings.join(', ')}</Fact>}
+      {british && (
+        <Fact term="British dictionaries">
+          <Ipa spoken={british === symbol.glyph ? 'the same symbol' : `another symbol: ${british}`}>
+            /{british}/
+          </Ipa>
+        </Fact>
+      )}
+      {stats && (
+        <Fact term="your best">
+          <ScoreBadge score={stats.bestScore} /> in {stats.attempts}{' '}
+          {stats.attempts === 1 ? 'attempt' : 'attempts'}
+        </Fact>
+      )}
+    </Stack>
+  );
+}
+
+function Fact({ term, children }: { term: string; children: ReactNode }): ReactElement {
+  return (
+    <Text>
+      <Text variant="gloss">{`${term}\u2002`}</Text>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingTop: space(1) } });

@@ -1,0 +1,36 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { isLanguageCode, languageOf, SYMBOL_GROUPS, type SymbolGroup } from '@/catalogue';
+import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import type { LanguageCode } from '@/scoring';
+import { storage } from '@/storage';
+import { IconButton, Screen, Segments } from '@/ui';
+
+import { GROUP_NAMES } from './groups';
+import { SymbolViews } from './symbol-views';
+
+const GROUP_OPTIONS = SYMBOL_GROUPS.map((value) => ({ value, label: GROUP_NAMES[value] }));
+
+export function SymbolListScreen(): ReactElement {
+  const { code } = useLocalSearchParams();
+  return isLanguageCode(code) ? <SymbolList language={code} /> : <NotFoundScreen />;
+}
+
+function SymbolList({ language }: { language: LanguageCode }): ReactElement {
+  const { name, variety } = languageOf(language);
+  const [group, setGroup] = useState<SymbolGroup>('vowel');
+  useFocusEffect(useCallback(() => void storage.updateSettings({ lastLanguage: language }), [language]));
+  const search = (): void => router.push({ pathname: '/search', params: { language } });
+  return (
+    <Screen
+      back
+      head={variety}
+      title={name}
+      actions={<IconButton icon="search" label="Search" onPress={search} />}
+    >
+      <Segments label="Symbol group" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+      <SymbolViews language={language} group={group} />
+    </Screen>
+  );
+}
