@@ -56,7 +56,7 @@ order:
     dzh,
   ]
 
-soundCheck: [wasser, zehn, licht, buch, rot, muede, schoen, hund, finger, zwoelf, muetze, kopf]
+soundCheck: [bank, tiger, jahr, milch, hoch, frueh, schoen, hund, sonne, dusche, pferd, zwoelf, tschuess]
 
 mistakes:
   - asked: '*'

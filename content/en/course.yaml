@@ -55,7 +55,7 @@ order:
     secondary-stress,
   ]
 
-soundCheck: [ship, three, those, vest, had, work, page, push, lunch, ring, leaves, ago]
+soundCheck: [ship, thank, those, voice, ahead, watch, young, rain, feet, moon, sugar, bird, july]
 
 mistakes:
   - asked: '*'

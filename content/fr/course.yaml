@@ -43,7 +43,7 @@ order:
     ah,
     ng,
   ]
-soundCheck: [the, cou, rue, deux, je, vent, bon, pain, rose, gomme, fleur, nuit]
+soundCheck: [rue, joue, sac, mere, nuit, bol, pain, temps, monde, feuille, cheveux, oiseau, gagner]
 mistakes:
   - {
       asked: '*',

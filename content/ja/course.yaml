@@ -48,7 +48,7 @@ order:
     my,
     py,
   ]
-soundCheck: [ame-rain, fuyu, tsugi, hidari, gakkoo, kazoku, ryokoo, sensee, denwa, doobutsu, zasshi, chuui]
+soundCheck: [ame-rain, fuyu, tsugi, hidari, basho, jikan, gakkoo, ryokoo, sensee, denwa, zasshi, chuui]
 mistakes:
   - asked: '*'
     added: vowel
