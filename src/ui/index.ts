@@ -1,6 +1,7 @@
 export { announce, useFontScale } from '@/device/presentation';
 
 export * from './button';
+export * from './counted';
 export * from './dialog';
 export * from './entry';
 export * from './icon';

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { LANGUAGES, symbolById } from '@/catalogue';
+import { LANGUAGE_NAMES } from '@/scoring';
+import { type LanguageFilter, reviewOrder, useFavourites } from '@/storage';
+import { Button, EmptyState, Screen, Section, Segments } from '@/ui';
+
+import { FavouriteEntry } from './favourite-entry';
+
+const FILTERS: { value: LanguageFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...LANGUAGES.map(({ code, name }) => ({ value: code, label: name })),
+];
+
+export function FavouritesScreen(): ReactElement {
+  const favourites = useFavourites();
+  const [filter, setFilter] = useState<LanguageFilter>('all');
+  const shown = reviewOrder(favourites, filter);
+
+  if (reviewOrder(favourites, 'all').length === 0) {
+    return (
+      <Screen title="Favourites">
+        <EmptyState
+          glyph="ə"
+          title="No favourites yet — tap the star on any symbol."
+          action={{ label: 'Browse the symbols', onPress: () => router.navigate('/') }}
+        />
+      </Screen>
+    );
+  }
+
+  const reviewAll = (): void => router.push(`/symbol/${shown[0]}?review=${filter}`);
+  return (
+    <Screen title="Favourites" footer={shown.length > 0 && <Button label="Review all" onPress={reviewAll} />}>
+      <Segments label="Language" options={FILTERS} value={filter} onChange={setFilter} />
+      {filter !== 'all' && shown.length === 0 && (
+        <EmptyState
+          title={`No ${LANGUAGE_NAMES[filter]} favourites yet`}
+          message="Tap the star on any symbol."
+          action={{
+            label: `Browse ${LANGUAGE_NAMES[filter]}`,
+            onPress: () => router.push(`/language/${filter}`),
+          }}
+        />
+      )}
+      {LANGUAGES.map(({ code, name }) => {
+        const entries = favourites.flatMap(({ symbolId, addedAt }) => {
+          const symbol = shown.includes(symbolId) ? symbolById(symbolId) : undefined;
+          if (symbol?.languageCode !== code) return [];
+          return <FavouriteEntry key={symbolId} symbol={symbol} addedAt={addedAt} />;
+        });
+        return (
+          entries.length > 0 && (
+            <Section key={code} title={name}>
+              {entries}
+            </Section>
+          )
+        );
+      })}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LANGUAGES, symbolCountOf } from '@/catalogue';
+import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
+import { useLanguageStats, useLanguageSummary, useSettings } from '@/storage';
+import { EmptyState, Figure, LoadingState, Row, Screen, Segments, space } from '@/ui';
+
+import { DailyScores } from './daily-scores';
+import { History } from './history';
+import { WeakestSymbols } from './weakest-symbols';
+
+const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
+
+export function ProgressScreen(): ReactElement {
+  const lastUsed = useSettings().lastLanguage ?? 'en';
+  // A choice made here holds until the learner moves on to another language.
+  const [choice, setChoice] = useState<{ language: LanguageCode; lastUsed: LanguageCode }>();
+  const language = choice?.lastUsed === lastUsed ? choice.language : lastUsed;
+  return (
+    <Screen title="Progress">
+      <Segments
+        label="Language"
+        options={OPTIONS}
+        value={language}
+        onChange={(chosen) => setChoice({ language: chosen, lastUsed })}
+      />
+      <LanguageProgress key={language} language={language} />
+    </Screen>
+  );
+}
+
+function LanguageProgress({ language }: { language: LanguageCode }): ReactElement {
+  const { attempts, symbolsPractised, averageBest } = useLanguageSummary(language);
+  const stats = useLanguageStats(language);
+  if (stats === null) return <LoadingState label="Loading your progress" />;
+
+  return (
+    <>
+      {attempts === 0 ? (
+        <EmptyState
+          title="No practice yet."
+          message="Say a word, and its score will be kept here."
+          action={{
+            label: `Practise ${LANGUAGE_NAMES[language]}`,
+            onPress: () => router.push(`/language/${language}`),
+          }}
+        />
+      ) : (
+        <View>
+          <Row wrap gap={3} align="flex-start" justify="space-between" style={styles.figures}>
+            <Figure
+              value={attempts.toLocaleString('en-GB')}
+              caption={attempts === 1 ? 'attempt' : 'attempts'}
+            />
+            <Figure value={`${symbolsPractised} of ${symbolCountOf(language)}`} caption="symbols practised" />
+            <Figure value={averageBest ?? '—'} caption="average best" />
+          </Row>
+          <DailyScores days={stats.days} />
+          <WeakestSymbols symbols={stats.symbols} />
+        </View>
+      )}
+      <History
+        language={language}
+        hasTakes={attempts > 0 || stats.soundCheck !== null}
+        hasDrills={Object.keys(stats.drills).length > 0}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { marginTop: space(5) } });

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { symbolById } from '@/catalogue';
+import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { rankByWeakness, type SymbolStats } from '@/storage';
+import { Entry, ScoreBadge, Section, Text } from '@/ui';
+
+const SHOWN = 5;
+
+export function WeakestSymbols({ symbols }: { symbols: Record<string, SymbolStats> }): ReactElement {
+  const weakest = rankByWeakness(symbols)
+    .flatMap((weak) => {
+      const symbol = symbolById(weak.symbolId);
+      return symbol ? { ...weak, symbol } : [];
+    })
+    .slice(0, SHOWN);
+  return (
+    <Section title="Weakest symbols" action={<Text variant="gloss">recent average</Text>}>
+      {weakest.map(({ symbol, recentAverage, stats }) => (
+        <Entry
+          key={symbol.id}
+          testID={`weak-${symbol.id}`}
+          label={`${symbol.name}, recent average ${Math.round(recentAverage)}, best ${stats.bestScore}`}
+          onPress={() => openSymbol(symbol.id)}
+          leading={<SymbolGlyph symbol={symbol} />}
+          title={<Text variant="strong">{symbol.name}</Text>}
+          detail={`last ${stats.lastScore} · best ${stats.bestScore}`}
+          trailing={<ScoreBadge score={recentAverage} />}
+          chevron
+        />
+      ))}
+    </Section>
+  );
+}
