@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LANGUAGES } from '@/catalogue';
+import { TodayPanel } from '@/features/course';
 import { useSettings } from '@/storage';
-import { IconButton, Screen } from '@/ui';
+import { IconButton, Screen, Section } from '@/ui';
 
 import { LanguageEntry } from './language-entry';
 
@@ -12,9 +13,12 @@ export function LearnScreen(): ReactElement {
   const search = (): void => router.push({ pathname: '/search', params: { language: lastLanguage ?? 'en' } });
   return (
     <Screen title="Learn" actions={<IconButton icon="search" label="Search" onPress={search} />}>
-      {LANGUAGES.map((language) => (
-        <LanguageEntry key={language.code} language={language} lastUsed={language.code === lastLanguage} />
-      ))}
+      <TodayPanel />
+      <Section title="Languages">
+        {LANGUAGES.map((language) => (
+          <LanguageEntry key={language.code} language={language} lastUsed={language.code === lastLanguage} />
+        ))}
+      </Section>
     </Screen>
   );
 }

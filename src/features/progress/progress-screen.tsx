@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LANGUAGES, symbolCountOf } from '@/catalogue';
+import { Confusions, DrillResults } from '@/features/confusions';
 import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
 import { useLanguageStats, useLanguageSummary, useSettings } from '@/storage';
 import { EmptyState, Figure, LoadingState, Row, Screen, Segments, space } from '@/ui';
@@ -61,6 +62,8 @@ function LanguageProgress({ language }: { language: LanguageCode }): ReactElemen
           <WeakestSymbols symbols={stats.symbols} />
         </View>
       )}
+      <Confusions language={language} />
+      <DrillResults language={language} />
       <History
         language={language}
         hasTakes={attempts > 0 || stats.soundCheck !== null}

@@ -2,6 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { isLanguageCode, languageOf, SYMBOL_GROUPS, type SymbolGroup } from '@/catalogue';
+import { CourseEntry } from '@/features/course';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import type { LanguageCode } from '@/scoring';
 import { storage } from '@/storage';
@@ -29,6 +30,7 @@ function SymbolList({ language }: { language: LanguageCode }): ReactElement {
       title={name}
       actions={<IconButton icon="search" label="Search" onPress={search} />}
     >
+      <CourseEntry language={language} />
       <Segments label="Symbol group" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
       <SymbolViews language={language} group={group} />
     </Screen>

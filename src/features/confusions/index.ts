@@ -1,0 +1,3 @@
+export { Confusions } from './confusions';
+export { DrillResults } from './drill-results';
+export { describeConfusion } from './wording';

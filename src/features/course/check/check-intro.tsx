@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { catalogueOf, LANGUAGES } from '@/catalogue';
+import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
+import { Button, Row, Screen, Segments, space, Stack, Text, Transcription } from '@/ui';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
+
+const STEPS = [
+  ['Listen', 'Each word is said for you first.'],
+  ['Say it once', 'Hold the red button and speak in your usual voice. There are no marks along the way.'],
+  [
+    'See what to work on',
+    'Every sound of every word is heard. Your daily practice starts from the weak ones.',
+  ],
+];
+
+interface CheckIntroProps {
+  language: LanguageCode;
+  onBegin: () => void;
+}
+
+export function CheckIntro({ language, onBegin }: CheckIntroProps): ReactElement {
+  const words = catalogueOf(language).soundCheck;
+  return (
+    <Screen
+      back
+      head={`${words.length} words · two minutes`}
+      title="Sound check"
+      footer={
+        <Stack gap={1}>
+          <Button label={`Begin in ${LANGUAGE_NAMES[language]}`} icon="microphone" onPress={onBegin} />
+          <Button
+            kind="plain"
+            label="Skip to today’s practice"
+            onPress={() => router.replace(`/today/${language}`)}
+          />
+        </Stack>
+      }
+    >
+      <Segments
+        label="Language"
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={(code) => router.setParams({ code })}
+      />
+      <Row gap={4} justify="space-evenly" wrap style={styles.specimen}>
+        {words.slice(0, 3).map((word) => (
+          <Stack key={word.id} align="center">
+            <Text variant="heading" language={language}>
+              {word.text}
+            </Text>
+            <Transcription phones={word.phones} variant="entry" tone="rubric" />
+          </Stack>
+        ))}
+      </Row>
+      <Stack gap={4}>
+        {STEPS.map(([title, detail], index) => (
+          <Row key={title} gap={4} align="baseline">
+            <Text variant="entry" tone="faded" style={styles.number}>
+              {index + 1}
+            </Text>
+            <Stack style={styles.step}>
+              <Text variant="entry">{title}</Text>
+              <Text tone="faded">{detail}</Text>
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  specimen: { paddingVertical: space(9) },
+  number: { flexShrink: 0 },
+  step: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { CourseEntry } from './course-entry';
+export { TodayPanel } from './today-panel';

@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { LANGUAGE_NAMES } from '@/scoring';
+import { addDays, daysBetween } from '@/storage';
+import { announce, Button, Entry, goBack, ScoreBadge, Screen, Section, Text } from '@/ui';
+
+import type { Session } from '../plan/record';
+import { planSession } from '../plan/session';
+import { type Standing, standingsOf } from '../plan/standing';
+import type { Course } from '../use-course';
+import { describeRest } from '../wording';
+import { SoundTable } from './sound-table';
+import { WeekStrip } from './week-strip';
+
+interface SessionSummaryProps {
+  course: Course;
+  session: Session;
+}
+
+/** The end of the day's practice: how each sound went, when it returns, and what tomorrow holds. */
+export function SessionSummary({ course, session }: SessionSummaryProps): ReactElement {
+  const { learner, today } = course;
+  const standings = standingsOf(learner);
+  const practised = standings.filter(({ lastDay }) => lastDay !== null).length;
+  const reach = `${practised} of ${standings.length} symbols practised`;
+  useEffect(() => announce('Done for today.'), []);
+
+  return (
+    <Screen
+      back
+      head={`${LANGUAGE_NAMES[learner.language]} · Today’s practice`}
+      title="Done for today"
+      footer={<Button label="Done" onPress={goBack} />}
+    >
+      {session.items.map(({ symbolId }) => (
+        <SoundResult
+          key={symbolId}
+          standing={standings.find(({ symbol }) => symbol.id === symbolId)!}
+          course={course}
+          session={session}
+        />
+      ))}
+      <Section title="Your week" action={<Text variant="gloss">{reach}</Text>}>
+        <WeekStrip days={learner.stats.days} today={today} />
+      </Section>
+      <Section title="Tomorrow">
+        <SoundTable session={planSession(learner, addDays(session.day, 1))} />
+      </Section>
+    </Screen>
+  );
+}
+
+function SoundResult({
+  standing,
+  course,
+  session,
+}: SessionSummaryProps & { standing: Standing }): ReactElement {
+  const { symbol, lastDay, dueDay } = standing;
+  const said = lastDay !== null && lastDay >= session.day;
+  const [latest, before] = said ? course.learner.stats.symbols[symbol.id].days : [];
+  const gain = before ? latest.average - before.average : 0;
+  const remark = said
+    ? `${gain > 0 ? `up ${gain} on last time, ` : ''}${describeRest(daysBetween(course.today, dueDay!))}`
+    : 'skipped';
+  return (
+    <Entry
+      testID={`result-${symbol.id}`}
+      label={[symbol.name, said && `average score ${latest.average}`, remark].filter(Boolean).join(', ')}
+      onPress={() => openSymbol(symbol.id)}
+      leading={<SymbolGlyph symbol={symbol} />}
+      title={<Text variant="strong">{symbol.name}</Text>}
+      detail={remark}
+      trailing={<ScoreBadge score={said ? latest.average : null} variant="figure" />}
+    />
+  );
+}
