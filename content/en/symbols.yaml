@@ -69,7 +69,7 @@
   name: long a, as in day
   features:
     kind: vowel
-    height: close-mid
+    height: mid
     backness: front
     lips: spread
     glide: { height: near-close, backness: near-front, lips: spread }
@@ -249,7 +249,7 @@
   name: long o, as in go
   features:
     kind: vowel
-    height: close-mid
+    height: mid
     backness: back
     lips: rounded
     glide: { height: near-close, backness: near-back, lips: rounded }

@@ -15,7 +15,7 @@ import { checkProsody, glossProblems, packWord, readPhones } from './words';
 
 /** What a language's content is checked against, besides itself. */
 export interface Surroundings {
-  glyphs: Partial<Record<LanguageCode, Glyphs>>;
+  glyphs: Record<LanguageCode, Glyphs>;
   wordList: WordList;
 }
 
@@ -57,7 +57,7 @@ function counterpartsOf(
 ): Counterpart[] {
   return LANGUAGE_CODES.flatMap((other) => {
     const counterpart = across[other];
-    if (!counterpart || !glyphs[other]) return [];
+    if (!counterpart) return [];
     const { glyph, same, note } = counterpart;
     const target = glyphs[other].find((symbol) => symbol.glyph === glyph);
     if (target && other !== language) return [{ symbolId: `${other}.${target.key}`, same, note }];

@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { Result } from 'neverthrow';
 
 import { LANGUAGE_CODES, type LanguageCode } from '@/scoring';
 
@@ -15,23 +14,26 @@ export interface Generated {
   problems: string[];
 }
 
-export function generate(languages: readonly LanguageCode[]): Generated {
-  const surroundings: Surroundings = { glyphs: {}, wordList: readWordList(WORD_LIST_FILE) };
-  for (const language of LANGUAGE_CODES) {
-    surroundings.glyphs[language] = readGlyphs(CONTENT_FOLDER, language).unwrapOr(undefined);
-  }
-  const counts = LANGUAGE_CODES.map((language) => [language, surroundings.glyphs[language]?.length ?? 0]);
-  const files: Generated['files'] = {
-    'symbol-counts.json': `${JSON.stringify(Object.fromEntries(counts))}\n`,
+const byLanguage = <T>(values: T[]): Record<LanguageCode, T> =>
+  Object.fromEntries(LANGUAGE_CODES.map((code, index) => [code, values[index]])) as Record<LanguageCode, T>;
+
+export function generate(languages: readonly LanguageCode[], contentFolder = CONTENT_FOLDER): Generated {
+  const glyphs = Result.combineWithAllErrors(LANGUAGE_CODES.map((code) => readGlyphs(contentFolder, code)));
+  if (glyphs.isErr()) return { files: {}, problems: glyphs.error.flat() };
+
+  const surroundings: Surroundings = {
+    glyphs: byLanguage(glyphs.value),
+    wordList: readWordList(WORD_LIST_FILE),
   };
+  const counts = byLanguage(glyphs.value.map(({ length }) => length));
+  const files: Generated['files'] = { 'symbol-counts.json': `${JSON.stringify(counts)}\n` };
   const problems: string[] = [];
   for (const language of languages) {
-    if (!existsSync(join(CONTENT_FOLDER, language))) continue;
-    const compiled = readSource(CONTENT_FOLDER, language).andThen((source) =>
+    const compiled = readSource(contentFolder, language).andThen((source) =>
       compileLanguage(language, source, surroundings),
     );
-    if (compiled.isOk()) files[`${language}.json`] = `${stringifyLists(compiled.value)}\n`;
-    else problems.push(...compiled.error);
+    if (compiled.isErr()) problems.push(...compiled.error);
+    else files[`${language}.json`] = `${stringifyLists(compiled.value)}\n`;
   }
   return { files, problems };
 }

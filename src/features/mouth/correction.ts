@@ -40,13 +40,12 @@ function shapeMoves(heard: VowelShape, asked: VowelShape): Move[] {
   const isRound = ({ lips }: VowelShape): number => Number(lips === 'rounded');
   const rounding = byDirection(isRound(asked) - isRound(heard), 'round the lips', 'unround the lips');
   if (asked.rhotic && !heard.rhotic) return ['draw the tongue tip up and back', rounding];
+  const directions = [
+    byDirection(OPENNESS[asked.height] - OPENNESS[heard.height], 'down', 'up'),
+    byDirection(BACKNESS[asked.backness] - BACKNESS[heard.backness], 'back', 'forward'),
+  ].filter(Boolean);
   return [
-    byDirection(OPENNESS[asked.height] - OPENNESS[heard.height], 'lower the tongue', 'raise the tongue'),
-    byDirection(
-      BACKNESS[asked.backness] - BACKNESS[heard.backness],
-      'move further back',
-      'move further forward',
-    ),
+    directions.length > 0 && `move the tongue ${directions.join(' and ')}`,
     rounding,
     heard.rhotic === true && !asked.rhotic && 'keep the tongue tip down',
   ];
@@ -54,7 +53,7 @@ function shapeMoves(heard: VowelShape, asked: VowelShape): Move[] {
 
 function vowelMoves(heard: VowelFeatures, asked: VowelFeatures): Move[] {
   if (heard.glide && !asked.glide) return ['hold the tongue and lips still, with no glide'];
-  if (asked.glide && !heard.glide) return ['keep moving as you say it', ...shapeMoves(heard, asked.glide)];
+  if (asked.glide && !heard.glide) return ['glide as you say it', ...shapeMoves(heard, asked.glide)];
   return [
     ...shapeMoves(heard, asked),
     ...(heard.glide && asked.glide

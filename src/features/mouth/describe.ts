@@ -8,8 +8,8 @@ import type {
   VowelShape,
 } from '@/catalogue';
 
+import { isEnglishR } from './model/closures';
 import type { Segment } from './model/pose';
-import { isEnglishR } from './model/tongue';
 
 /** The label on the diagram. */
 const PLACE_NAMES: Record<Place, string> = {

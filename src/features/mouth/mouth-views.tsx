@@ -34,7 +34,7 @@ export function MouthViews({ segment, from, to, legend }: MouthViewsProps): Reac
         />
       </View>
       <Stack gap={1} align="center" style={styles.front}>
-        <DrawingView drawing={drawFrontView(pose)} label={`Front view of the mouth. ${lips}.`} />
+        <DrawingView drawing={drawFrontView(pose, from)} label={`Front view of the mouth. ${lips}.`} />
         <View aria-hidden>
           <Text variant="gloss" align="center">
             {lips}

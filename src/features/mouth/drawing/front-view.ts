@@ -1,6 +1,6 @@
 import type { Point } from '../model/geometry';
 import type { Posture } from '../model/pose';
-import { type Drawing, ellipse, joined, type Shape, smooth, straight } from './shapes';
+import { type Drawing, ellipse, GHOST, joined, type Shape, smooth, straight } from './shapes';
 
 const WIDTH = 160;
 const HEIGHT = 108;
@@ -90,8 +90,13 @@ function teeth(borders: number[], edge: number, depth: number): Shape {
   return { d: d.join(''), fill: 'tooth', stroke: 'faded', width: 0.7 };
 }
 
-/** The lips as a mirror shows them. */
-export function drawFrontView(posture: Posture): Drawing {
+function differsVisibly(a: Posture, b: Posture): boolean {
+  const [first, second] = [lipsFromFront(a), lipsFromFront(b)];
+  return Math.abs(first.outerReach - second.outerReach) + Math.abs(first.bottom - second.bottom) > 8;
+}
+
+/** The lips as a mirror shows them, with an earlier posture as a dashed outline. */
+export function drawFrontView(posture: Posture, ghost?: Posture): Drawing {
   const { opening, outer, creases } = outlinesOf(posture);
   const { jaw, lips, tipShown } = posture;
   const lowerEdge = TEETH_EDGE - 4 + 0.95 * jaw;
@@ -120,6 +125,9 @@ export function drawFrontView(posture: Posture): Drawing {
     shapes: [
       { d: `${outer}Z${opening}Z`, fill: 'moving', stroke: 'rubric' },
       { d: creases, stroke: 'rubric', width: 1.2 },
+      ...(ghost && differsVisibly(ghost, posture)
+        ? [{ d: outlinesOf(ghost).outer, ...GHOST, width: 1.1 }]
+        : []),
     ],
     labels: [],
   };

@@ -1,6 +1,6 @@
 import { curveCatmullRom, curveCatmullRomClosed, line } from 'd3-shape';
 
-import { distance, moved, type Point } from '../model/geometry';
+import { blend, distance, moved, type Point } from '../model/geometry';
 
 export type Paint = 'flesh' | 'bone' | 'tooth' | 'moving' | 'hollow' | 'ink' | 'faded' | 'rubric';
 
@@ -53,4 +53,12 @@ export function arrowHead(from: Point, tip: Point, sweep = 8): string {
   const [dx, dy] = [(tip[0] - from[0]) / length, (tip[1] - from[1]) / length];
   const base = moved(tip, [dx, dy], -sweep);
   return straight([moved(base, [-dy, dx], 4.5), tip, moved(base, [dy, -dx], 4.5)]);
+}
+
+/** Knots that swing up and down on the way from one point to another. */
+export function wave(from: Point, to: Point, amplitude: number): Point[] {
+  const swings = Math.max(2, Math.round(distance(from, to) / 4.5));
+  return Array.from({ length: swings + 1 }, (_, step) =>
+    moved(blend(from, to, step / swings), [0, step % swings ? amplitude * (-1) ** step : 0]),
+  );
 }

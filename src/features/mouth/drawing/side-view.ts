@@ -14,22 +14,27 @@ import {
   smooth,
   straight,
   TONGUE_LINE,
+  wave,
 } from './shapes';
 
 const WIDTH = 280;
 const HEIGHT = 320;
+const BREATH = { stroke: 'faded', width: 2.2, dash: '0.1 5' } as const;
+const AIR_LINE = { stroke: 'faded', width: 1.6 } as const;
 
-const NOSE = points('66,0 66,14 57,34 38,60 22,79 21,91 36,97');
-const NOSE_FLOOR = points('186,87 150,85 110,86 80,89 63,95 54,103');
-const UPPER_JAW_BONE = points('80,100 110,91 150,89 184,92 180,97 150,95 123,100 108,112 97,122 82,119');
-const UPPER_TOOTH = points('83,112 76,126 75,141 79,153 84,143 90,131 88,120');
-const LOWER_TOOTH = points('87,150 85,163 88,176 97,190 99,177 97,167 92,160');
-const LOWER_JAW_BONE = points('90,186 103,190 108,208 106,226 92,231 82,221 86,203');
+const NOSE = points('62,0 63,12 55,31 38,55 22,74 18,86 25,96 39,99');
+const NOSE_FLOOR = points('186,87 150,85 110,85 80,87 62,93 53,103');
+const UPPER_JAW_BONE = points(
+  '76,95 110,90 150,89.5 182,92 182,97 150,95 123,100 109,111 98,122 86,121 79,110',
+);
+const UPPER_TOOTH = points('86,107 79,118 75,131 75,144 79,153 83,145 90,132 89,120');
+const LOWER_TOOTH = points('87,150 85,160 87,173 93,186 98,193 99,181 98,169 92,159');
+const LOWER_JAW_BONE = points('89,182 102,183 107,200 109,218 100,231 85,229 80,216 87,199');
 
 /** The nose, the roof of the nasal passage and the back of the throat never move. */
 const SKULL: Shape[] = [
   {
-    d: joined(smooth([...NOSE]), smooth(THROAT_WALL), straight(points(`${WIDTH},${HEIGHT} ${WIDTH},0`))),
+    d: joined(smooth(NOSE), smooth(THROAT_WALL), straight(points(`${WIDTH},${HEIGHT} ${WIDTH},0`))),
     fill: 'flesh',
   },
   { d: joined(smooth(NOSE), smooth(THROAT_WALL)), stroke: 'ink' },
@@ -37,7 +42,7 @@ const SKULL: Shape[] = [
 
 function lowerFace(pose: Pose): Shape[] {
   const { jaw, tongue } = pose;
-  const chin = points('65,188 62,208 67,230 88,241').map((knot) => withJaw(knot, jaw));
+  const chin = points('63,191 61,210 67,230 88,241').map((knot) => withJaw(knot, jaw));
   const neck: Point[] = [
     withJaw([124, 245], jaw, 0.8),
     withJaw([156, 256], jaw, 0.45),
@@ -49,13 +54,14 @@ function lowerFace(pose: Pose): Shape[] {
   const surface = tongueSurface(pose);
   const foot = surface[surface.length - 1];
   const root = tongue[tongue.length - 1];
-  const epiglottis = [moved(foot, [8, -4]), moved(root, [7, 6]), moved(root, [10, 9]), moved(foot, [15, 4])];
+  const tip: Point = [Math.min(root[0] + 10, 239), root[1] + 9];
+  const epiglottis = [moved(foot, [9, -2]), tip, moved(tip, [3, 2]), moved(foot, [14, 6])];
   const larynx = smooth([foot, ...epiglottis, [213, 270], [209, 290], [211, HEIGHT]].reverse() as Point[]);
   const floor = smooth([
     surface[0],
     withJaw([106, 180], jaw),
     withJaw([98, 173], jaw),
-    withJaw([85, 178], jaw),
+    withJaw([86, 178], jaw),
   ]);
   return [
     { d: joined(face, larynx, floor), fill: 'flesh' },
@@ -69,8 +75,8 @@ function tongueShapes(pose: Pose): Shape[] {
   const base = smooth([
     surface[surface.length - 1],
     withJaw([180, 245], pose.jaw, 0.2),
-    withJaw([140, 228], pose.jaw, 0.6),
-    withJaw([117, 208], pose.jaw, 0.9),
+    withJaw([144, 229], pose.jaw, 0.6),
+    withJaw([121, 208], pose.jaw, 0.9),
     surface[0],
   ]);
   return [
@@ -106,32 +112,42 @@ function vocalFolds({ glottis }: Pose): Shape {
       width: 3.5,
     };
   }
-  const wave = Array.from({ length: 9 }, (_, step) =>
-    across(-18.5 + step * 4.5, step % 8 ? 5 * (-1) ** step : 0),
-  );
-  return { d: smooth(wave), stroke: 'rubric', width: 2.4 };
+  return { d: smooth(wave(across(-18.5), across(17.5), 5)), stroke: 'rubric', width: 2.4 };
 }
 
 function airflow(pose: Pose): Shape[] {
   return streamsOf(pose).flatMap(({ knots, escapes }): Shape[] => {
     const [before, end] = knots.slice(-2);
+    const head = arrowHead(before, end, escapes ? 8 : 0);
+    if (pose.air !== 'rubbed')
+      return [
+        { d: smooth(knots), ...BREATH },
+        { d: head, ...AIR_LINE },
+      ];
+    // Rubbed air leaves the lips as a wavy line.
+    const hiss = [before, ...wave(moved(before, [-8, 0]), moved(end, [9, 0]), 3.5), end];
     return [
-      { d: smooth(knots), stroke: 'faded', width: 2, dash: '0.1 5' },
-      { d: arrowHead(before, end, escapes ? 8 : 0), stroke: 'faded', width: 1.8 },
+      { d: smooth(knots.slice(0, -1)), ...BREATH },
+      { d: smooth(hiss) + head, ...AIR_LINE },
     ];
   });
 }
 
-/** The outlines that differ from `pose`, dashed. */
+/** The stretches of the tongue, lips and soft palate that lie elsewhere in `ghost`, dashed. */
 function ghostOf(ghost: Pose, pose: Pose): Shape[] {
   const outlinesOf = (each: Pose): Point[][] => {
     const { upper, lower } = lipProfiles(each);
     return [each.tongue, upper.slice(1, -1), lower.slice(2), velumOutline(each.velum)];
   };
   const current = outlinesOf(pose);
-  return outlinesOf(ghost)
-    .filter((knots, part) => knots.some((knot, index) => distance(knot, current[part][index]) > 4))
-    .map((knots) => ({ d: smooth(knots), ...GHOST }));
+  return outlinesOf(ghost).flatMap((knots, part) => {
+    const differing = knots.flatMap((knot, index) =>
+      distance(knot, current[part][index]) > 3 ? [index] : [],
+    );
+    if (differing.length === 0) return [];
+    const stretch = knots.slice(Math.max(0, differing[0] - 1), differing[differing.length - 1] + 2);
+    return [{ d: smooth(stretch), ...GHOST }];
+  });
 }
 
 export interface SideViewOptions {

@@ -9,10 +9,10 @@ export interface Stream {
   escapes: boolean;
 }
 
-const THROUGH_NOSE = points('244,150 243,118 226,85 185,70 135,67 92,71 63,84 44,103 36,116');
-const ABOVE_GLOTTIS: Point[] = [moved(GLOTTIS, [2, -14]), [241, 246]];
+const THROUGH_NOSE = points('244,150 243,118 226,85 185,70 135,67 92,71 63,84 45,102 30,120');
+const ABOVE_GLOTTIS: Point[] = [moved(GLOTTIS, [2, -14]), [243, 248]];
 /** Air cannot be drawn through a gap narrower than this. */
-const NARROWEST = 7;
+const NARROWEST = 9;
 
 /** The middle of the passage from the throat to the lips, with its width at each knot. */
 function passageOf(pose: Pose): { middle: Point; width: number }[] {
@@ -44,11 +44,11 @@ function throughMouth(pose: Pose): Stream {
     Math.min(pose.jaw / 2 - 1, 10) * (1 - Math.max(pose.tipShown, pose.lips.tuck)),
   ]);
   const lips = betweenLips(pose);
-  const exit = [teeth, lips, [20, lips[1] + 1] as Point];
+  const exit = [teeth, lips, [10, lips[1]] as Point];
 
   if (pose.air === 'sides') return { knots: [...middles.slice(0, 6), [116, 149], ...exit], escapes: true };
   if (pose.air !== 'stopped') return { knots: [...middles, ...exit], escapes: true };
-  const blocked = passage.findIndex(({ width }) => width < NARROWEST);
+  const blocked = pose.constriction === 'lips' ? -1 : passage.findIndex(({ width }) => width < NARROWEST);
   return {
     knots: blocked < 0 ? [...middles, moved(teeth, [8, -2])] : middles.slice(0, Math.max(1, blocked)),
     escapes: false,

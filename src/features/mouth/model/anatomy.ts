@@ -2,7 +2,7 @@ import { blend, moved, type Point, points } from './geometry';
 
 // The head faces left, at two units a millimetre, with the edge of the upper front teeth at (79, 153).
 
-/** Where the tongue meets the roof of the mouth, while the soft palate is raised. */
+/** Where the tongue meets the roof of the mouth. */
 export const LANDMARKS = {
   teethEdge: [79, 153],
   teethBack: [87, 137],
@@ -13,6 +13,8 @@ export const LANDMARKS = {
   palateBack: [186, 103],
   velum: [209, 110],
   uvula: [233, 137],
+  loweredVelum: [204, 112],
+  loweredUvula: [221, 142],
 } as const satisfies Record<string, Point>;
 
 export const GLOTTIS: Point = [228, 290];
@@ -40,7 +42,7 @@ export const velumOutline = (lowered: number): Point[] => blend(RAISED_VELUM, LO
 
 /** The roof of the nose, running on into the back wall of the throat. */
 export const THROAT_WALL = points(`
-  36,97 46,84 62,67 90,53 135,47 185,51 224,66 246,88 252,106 254,150 254,200 253,246 249,272 246,290 248,320
+  39,99 47,86 64,69 92,55 135,47 185,51 224,66 246,88 252,106 254,150 254,200 253,246 249,272 246,290 248,320
 `);
 
 /** The jaw swings down and a little back. Flesh nearer the neck follows it less. */

@@ -1,15 +1,14 @@
 import type { ConsonantFeatures, VowelFeatures, VowelShape } from '@/catalogue';
 
+import { consonantTongue, isEnglishR, tongueContactOf } from './closures';
 import { blend, type Point } from './geometry';
 import {
-  consonantTongue,
-  isEnglishR,
   OPENNESS,
   RESTING_TONGUE,
   type Tongue,
-  tongueContactOf,
   underLoweredVelum,
   vowelTongue,
+  withTipReleased,
 } from './tongue';
 
 export type Segment = VowelFeatures | ConsonantFeatures;
@@ -53,15 +52,16 @@ const LIP_SHAPES: Record<VowelShape['lips'], Lips> = {
   compressed: { ...RELAXED, closure: 0.55, rounding: 0.12 },
 };
 
-function vowelPose(shape: VowelShape, { nasal, voiceless }: VowelFeatures): Pose {
+function vowelPose(shape: VowelShape, { nasal, voiceless, glide }: VowelFeatures): Pose {
   const openness = OPENNESS[shape.height];
   const tongue = vowelTongue(shape);
   const lips = LIP_SHAPES[shape.lips];
+  const isLax = shape.height === 'near-close' && !(glide && shape.lips === 'rounded');
   return {
-    tongue: nasal ? underLoweredVelum(tongue) : tongue,
+    tongue: nasal ? underLoweredVelum(tongue, shape.backness) : tongue,
     jaw: 9 + 24 * openness * (shape.rhotic ? 0.5 : 1),
-    // An open jaw leaves the lips less free to round or spread.
-    lips: blend(lips, RELAXED, 0.45 * openness),
+    // An open jaw leaves the lips less free to round or spread, and lax ɪ ʏ ʊ do it less.
+    lips: blend(lips, RELAXED, 0.45 * openness + (isLax ? 0.25 : 0)),
     velum: nasal ? 1 : 0,
     tipShown: 0,
     glottis: voiceless ? 'open' : 'vibrating',
@@ -100,10 +100,9 @@ function consonantJaw({ place, manner }: ConsonantFeatures): number {
 
 function consonantPose(features: ConsonantFeatures): Pose {
   const { place, manner, voiced } = features;
-  const tongue = consonantTongue(features);
   const isGlottalStop = place === 'glottal' && manner === 'plosive';
   return {
-    tongue: manner === 'nasal' ? underLoweredVelum(tongue) : tongue,
+    tongue: consonantTongue(features),
     jaw: consonantJaw(features),
     lips: consonantLips(features),
     velum: manner === 'nasal' ? 1 : 0,
@@ -131,7 +130,8 @@ export function posesOf(segment: Segment): [Pose] | [Pose, Pose] {
   const pose = consonantPose(segment);
   const released: Pose = {
     ...pose,
-    tongue: blend(pose.tongue, RESTING_TONGUE, 0.55),
+    tongue:
+      segment.manner === 'tap' ? withTipReleased(pose.tongue) : blend(pose.tongue, RESTING_TONGUE, 0.55),
     lips: RELAXED,
     air: 'free',
   };

@@ -2,13 +2,13 @@ import { withJaw } from './anatomy';
 import { blend, moved, type Point, points } from './geometry';
 import type { Posture } from './pose';
 
-const UPPER_LIP = points('54,103 54,114 49,127 48,136 57,143 68,140 73,128');
-const LOWER_LIP = points('85,178 78,166 72,154 61,149 51,155 51,166 60,177');
-const TUCKED_LOWER_LIP = points('88,191 86,174 83,159 73,154 62,161 60,174 66,189');
+const UPPER_LIP = points('53,103 54,113 50,125 48,134 56,143 70,142 75,127');
+const LOWER_LIP = points('86,178 83,167 78,155 64,149 52,154 52,166 60,178');
+const TUCKED_LOWER_LIP = points('89,191 86,174 85,159 75,152 61,158 58,172 64,188');
 
 /** How much each knot takes part when its lip closes or pushes forward. */
-const UPPER_SHARE = [0, 0.25, 0.75, 1, 1, 0.8, 0];
-const LOWER_SHARE = [0, 0.4, 0.85, 1, 1, 0.85, 0.4];
+const UPPER_SHARE = [0, 0.3, 0.8, 1, 1, 0.7, 0];
+const LOWER_SHARE = [0, 0.3, 0.75, 1, 1, 0.85, 0.45];
 
 /** The knot of each lip that faces the other. */
 export const UPPER_EDGE = 4;
@@ -31,6 +31,8 @@ export function lipProfiles({ jaw, lips }: Posture): { upper: Point[]; lower: Po
 /** The tongue's whole surface, from the floor of the mouth to the foot of its root. */
 export function tongueSurface({ tongue, jaw }: Posture): Point[] {
   const [root] = tongue[tongue.length - 1];
-  const floor = Math.max(116, tongue[0][0] + 2 - jaw / 4);
-  return [withJaw([floor, 183], jaw, 0.9), ...tongue, [0.5 * root + 98, 246]];
+  const floor = withJaw([Math.max(116, tongue[0][0] - jaw / 4), 183], jaw, 0.95);
+  // The further the tip is raised, the deeper the hollow under it.
+  const hollow = moved(blend(floor, tongue[0], 0.45), [0.16 * (floor[1] - tongue[0][1]), 0]);
+  return [floor, hollow, ...tongue, [0.5 * root + 98, 246]];
 }
