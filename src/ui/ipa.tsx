@@ -35,8 +35,7 @@ export function Transcription({
         index >= highlight.index && index < highlight.index + highlight.count ? (
           <Fragment key={index}>
             {lead}
-            <NativeText style={styles.highlight}>{ipa}</NativeText>
-            {trail}
+            <NativeText style={styles.highlight}>{ipa + trail}</NativeText>
           </Fragment>
         ) : (
           lead + ipa + trail

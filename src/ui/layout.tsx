@@ -14,9 +14,11 @@ interface GroupProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Stack({ children, gap = 0, align, justify, style }: GroupProps): ReactElement {
+export function Stack({ children, gap, align, justify, style }: GroupProps): ReactElement {
   return (
-    <View style={[{ gap: space(gap), alignItems: align, justifyContent: justify }, style]}>{children}</View>
+    <View style={[{ gap: gap && space(gap), alignItems: align, justifyContent: justify }, style]}>
+      {children}
+    </View>
   );
 }
 

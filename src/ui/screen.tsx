@@ -78,7 +78,7 @@ export function Screen({
               <IconButton icon="back" label="Back" onPress={goBack} />
             </View>
           )}
-          <Text variant="label" tone="faded" heading={title ? undefined : 1} style={styles.fill}>
+          <Text variant="head" tone="faded" heading={title ? undefined : 1} style={styles.fill}>
             {head}
           </Text>
           <Row style={styles.actions}>{actions}</Row>

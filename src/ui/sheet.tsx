@@ -41,7 +41,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+      {/* Takes the modal's first focus: a browser would scroll to a button that is still sliding in. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.root} onAccessibilityEscape={onClose}>
         <BottomSheet
           snapPoints={[height]}
           enableDynamicSizing={false}
@@ -64,7 +65,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           <View style={styles.sheet}>
             <Column>
               <Row justify="space-between" style={styles.headerRow}>
-                <Text variant="label" tone="faded" heading={2}>
+                <Text variant="head" tone="faded" heading={2}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />
@@ -114,8 +115,9 @@ function Handle(): ReactElement {
 
 const makeStyles = (colours: Colours) =>
   StyleSheet.create({
+    root: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
     handle: {
-      height: 24,
+      height: 20,
       alignItems: 'center',
       justifyContent: 'center',
       borderTopWidth: 2,

@@ -55,7 +55,7 @@ export interface TypeRole {
 }
 
 const roles = {
-  symbol: { size: 96, line: 124, font: FONTS.regular, maxScale: 1.15 },
+  symbol: { size: 116, line: 140, font: FONTS.regular, maxScale: 1 },
   score: { size: 64, line: 72, font: FONTS.regular, maxScale: 1.25 },
   headword: { size: 52, line: 66, font: FONTS.bold, maxScale: 1.1 },
   title: { size: 36, line: 44, font: FONTS.bold, maxScale: 1.35 },
@@ -69,6 +69,7 @@ const roles = {
   gloss: { size: 15, line: 22, font: FONTS.italic, maxScale: 2.5, tone: 'faded' },
   small: { size: 15, line: 22, font: FONTS.regular, maxScale: 2.5 },
   label: { size: 13, line: 18, font: FONTS.bold, maxScale: 2, capitals: true },
+  head: { size: 13, line: 18, font: FONTS.bold, maxScale: 1.3, capitals: true },
   cue: { size: 20, line: 28, font: FONTS.bold, maxScale: 1.4 },
   hint: { size: 15, line: 22, font: FONTS.italic, maxScale: 1.4, tone: 'faded' },
   tab: { size: 12, line: 16, font: FONTS.bold, maxScale: 1.2 },

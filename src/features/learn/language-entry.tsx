@@ -51,18 +51,20 @@ export function LanguageEntry({ language, lastUsed }: LanguageEntryProps): React
         </Row>
       }
       detail={
-        <Stack gap={1} style={styles.detail}>
+        <Stack gap={0.5} style={styles.detail}>
           <Text variant="gloss">{nativeName === name ? variety : `${nativeName} · ${variety}`}</Text>
           <Row justify="space-between" align="baseline" wrap>
             <Text variant="small">{counts}</Text>
             <Row gap={1} align="baseline">
-              {averageBest !== null && <Text variant="gloss">avg.</Text>}
+              <Text variant="gloss">avg.</Text>
               <ScoreBadge score={averageBest} />
             </Row>
           </Row>
-          <View aria-hidden>
-            <ProgressBar label={counts} value={symbolsPractised / count} />
-          </View>
+          {symbolsPractised > 0 && (
+            <View aria-hidden>
+              <ProgressBar label={counts} value={symbolsPractised / count} />
+            </View>
+          )}
         </Stack>
       }
     />
@@ -71,5 +73,5 @@ export function LanguageEntry({ language, lastUsed }: LanguageEntryProps): React
 
 const styles = StyleSheet.create({
   emblem: { width: 56, flexShrink: 0 },
-  detail: { paddingBottom: space(2) },
+  detail: { paddingBottom: space(1) },
 });

@@ -27,8 +27,10 @@ export function PractisedSymbol({ symbol }: { symbol: PhoneticSymbol }): ReactEl
 
 /** What to do with the mouth before speaking, and whether the symbol can be judged by itself. */
 export function PracticeHint({ example }: { example: ExampleWord }): ReactElement {
+  const practised = ['stress', 'accent'].includes(example.focus.feature) ? 'pitch' : 'sound';
   const tip = catalogueOf(example.word.languageCode).tips.find(
-    ({ symbolId, component, mistake }) => symbolId === example.symbolId && component === 'sound' && !mistake,
+    ({ symbolId, component, mistake }) =>
+      symbolId === example.symbolId && component === practised && !mistake,
   );
   return (
     <Text variant="small" tone="faded" align="center" style={styles.hint}>

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
 
 import { catalogueOf } from '@/catalogue';
 import { adviceForPhone } from '@/scoring';
@@ -14,5 +15,9 @@ export function PhoneAdvice({ outcome, index }: { outcome: Outcome; index: numbe
   const { text } = adviceForPhone(assessment, index, catalogueOf(word.languageCode).tips);
   const spoken = spokenTip(text, word.languageCode);
   useEffect(() => announce(spoken), [spoken]);
-  return <Notice title={`${nameOfPhone(ipa, word.languageCode)} · ${score}`} message={text} />;
+  return (
+    <View testID="phone-advice">
+      <Notice title={`${nameOfPhone(ipa, word.languageCode)} · ${score}`} message={text} />
+    </View>
+  );
 }

@@ -58,6 +58,7 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
         <Svg width={width} height={HEIGHT + (morae ? 0 : LABEL_HEIGHT)}>
           {stressed && (
             <Rect
+              testID="stressed-syllable"
               x={stressed.first * cell}
               width={(stressed.last - stressed.first + 1) * cell}
               y={0}

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { playSamples, stopPlayback } from '@/device';
-import { MouthCorrection } from '@/features/mouth';
+
 import type { Speech } from '@/features/playback';
 import { PASS_SCORE } from '@/scoring';
 import { useSettings } from '@/storage';
@@ -13,6 +13,7 @@ import { PhoneAdvice } from './phone-advice';
 import { firstSubstitution } from './phone-marks';
 import { PhoneRow } from './phone-row';
 import { PitchPlot } from './pitch-plot';
+import { Remedy } from './remedy';
 import { announcementOf } from './result-wording';
 import { ScoreSummary } from './score-summary';
 import { TipList } from './tip-list';
@@ -123,9 +124,14 @@ export function ResultSheet({
         <PhoneAdvice outcome={outcome} index={selected} />
       )}
       <TipList tips={tips} language={word.languageCode} ratedWhole={focus?.feature === 'word'} />
-      {corrected?.heard ? (
-        <MouthCorrection language={word.languageCode} asked={corrected.ipa} heard={corrected.heard} />
-      ) : null}
+      {corrected?.heard !== undefined && (
+        <Remedy
+          language={word.languageCode}
+          asked={corrected.ipa}
+          heard={corrected.heard}
+          onLeave={leaving(onClose)}
+        />
+      )}
       {assessment.curves && <PitchPlot word={word} curves={assessment.curves} />}
     </Sheet>
   );
