@@ -4,7 +4,7 @@ export type { AssetModule } from './assets/types';
 export { stopPlayback, usePlaying, type PlaybackEnd } from './audio/turns';
 export { haptic, type HapticKind } from './haptics';
 export { microphone } from './microphone/microphone';
-export { playAsset, playHum, playSamples } from './playback/play';
+export { playEncoded, playHum, playSamples } from './playback/play';
 export type { Voice } from './speech/choose-voices';
 export { speak, type Utterance } from './speech/speak';
 export { useVoices, type LanguageVoices } from './speech/voices';

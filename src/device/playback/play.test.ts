@@ -37,17 +37,17 @@ test('a dropped sound, which has no length, plays nothing', async () => {
   expect(phone.played).toEqual([]);
 });
 
-test('a bundled file plays at the rate that it was decoded to', async () => {
-  const { playAsset } = await import('./play');
-  const end = playAsset({ asset: new Uint8Array(TAKE.buffer) as any });
+test('an encoded file plays at the rate that it was decoded to', async () => {
+  const { playEncoded } = await import('./play');
+  const end = playEncoded({ read: async () => new Uint8Array(TAKE.buffer) });
   await pass(500);
   expect(await end).toBe('finished');
   expect(phone.played).toMatchObject([{ rateHz: 48_000 }]);
 });
 
 test('a file that cannot be decoded fails, and the next playback still works', async () => {
-  const { playAsset, playSamples } = await import('./play');
-  expect(await playAsset({ asset: new Uint8Array(3) as any })).toBe('failed');
+  const { playEncoded, playSamples } = await import('./play');
+  expect(await playEncoded({ read: async () => new Uint8Array(3) })).toBe('failed');
   const end = playSamples({ samples: TAKE });
   await pass(1100);
   expect(await end).toBe('finished');

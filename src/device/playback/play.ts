@@ -1,6 +1,4 @@
 import { SAMPLE_RATE_HZ } from '@/scoring';
-import { readAsset } from '../assets/read-asset';
-import type { AssetModule } from '../assets/types';
 import { playInTurn, type Playable, type PlaybackEnd } from '../audio/turns';
 import { excerptOf, type Clip, type Excerpt } from './clip';
 import { humOf } from './hum';
@@ -30,7 +28,9 @@ export function playHum(
   return play(request, () => humOf(request.highs, request.rate ?? 1));
 }
 
-/** Plays a bundled WAV, MP3 or FLAC file. */
-export function playAsset(request: Playable & Excerpt & { asset: AssetModule }): Promise<PlaybackEnd> {
-  return play(request, async () => decodeClip((await readAsset(request.asset)).slice().buffer));
+/** Plays the WAV, MP3 or FLAC file that `read` gives. */
+export function playEncoded(
+  request: Playable & Excerpt & { read: () => Promise<Uint8Array> },
+): Promise<PlaybackEnd> {
+  return play(request, async () => decodeClip((await request.read()).slice().buffer));
 }

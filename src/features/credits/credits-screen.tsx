@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
 
 import { SettingsRemark } from '@/features/settings/settings-entry';
-import { Entry, Screen, Section, Text } from '@/ui';
+import { Screen, Section } from '@/ui';
 
+import { CreditEntry } from './credit-entry';
 import { CREDITS } from './credits';
+import { VoiceCredits } from './voice-credits';
 
 export function CreditsScreen(): ReactElement {
   return (
     <Screen back head="Settings" title="Credits">
+      <VoiceCredits />
       {CREDITS.map(({ title, use, credits }) => (
         <Section key={title} title={title}>
           <SettingsRemark>{use}</SettingsRemark>
-          {credits.map(({ work, by, licence }) => (
-            <Entry
-              key={work}
-              label={`${work}, by ${by}. ${licence}`}
-              title={<Text variant="strong">{work}</Text>}
-              detail={
-                <>
-                  <Text variant="small">{by}</Text>
-                  <Text variant="gloss">{licence}</Text>
-                </>
-              }
-            />
+          {credits.map((credit) => (
+            <CreditEntry key={credit.work} {...credit} />
           ))}
         </Section>
       ))}

@@ -4,6 +4,7 @@ import type { Word } from '@/catalogue';
 import { AccentPattern, accentPatternOf } from '@/features/accent';
 import { hum, type Speech } from '@/features/playback';
 import { glossOf } from '@/features/symbols';
+import { NativeSpeakerButton } from '@/features/voices';
 import type { Focus } from '@/scoring';
 import { Button, Row, Stack, Text, Transcription } from '@/ui';
 
@@ -46,6 +47,7 @@ export function WordHeading({ word, focus, speech, muted }: WordHeadingProps): R
           disabled={muted || !speech.available}
           onPress={() => speech.playWord(word)}
         />
+        <NativeSpeakerButton word={word} disabled={muted} />
         {japanese && (
           <Button
             kind="outline"

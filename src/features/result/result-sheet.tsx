@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { playSamples, stopPlayback } from '@/device';
 
 import type { Speech } from '@/features/playback';
+import { SaveWarning } from '@/features/settings/storage-notice';
+import { NativeSpeakerIcon } from '@/features/voices';
 import { PASS_SCORE } from '@/scoring';
 import { useSettings } from '@/storage';
 import { announce, Button, LARGE_TEXT, Row, Sheet, space, Stack, Text, useFontScale } from '@/ui';
@@ -83,6 +85,7 @@ export function ResultSheet({
         onPress={() => speech.playWord(word)}
         style={styles.half}
       />
+      <NativeSpeakerIcon word={word} />
     </Row>
   );
   return (
@@ -110,6 +113,7 @@ export function ResultSheet({
         </Stack>
       }
     >
+      <SaveWarning />
       <ScoreSummary assessment={assessment} previousTotal={outcome.previousTotal} />
       {/* With large text, the footer keeps only what must be one touch away. */}
       {largeText && playback}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ExampleWord } from '@/catalogue';
 import { usePlaying } from '@/device';
 import type { Speech } from '@/features/playback';
+import { NativeSpeakerIcon } from '@/features/voices';
 import { Entry, Icon, IconButton, Row, space, Text, Touchable, Transcription } from '@/ui';
 
 import { openPractice } from './routes';
@@ -37,6 +38,7 @@ export function ExampleEntry({ example, speech }: { example: ExampleWord; speech
           {!speech.available && (
             <IconButton icon="speaker" label={`Play ${spoken}`} disabled onPress={play} />
           )}
+          <NativeSpeakerIcon word={word} />
           <Touchable label={`Practise ${word.text}`} onPress={practise} style={styles.practise}>
             <Icon name="microphone" size={20} />
             <Text variant="tab">Practise</Text>
