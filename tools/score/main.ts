@@ -1,0 +1,4 @@
+import { typedIn } from '../cli/conventions';
+import { scoreCommand } from './command';
+
+void scoreCommand(typedIn()).parseAsync();
