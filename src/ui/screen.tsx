@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { IconButton } from './button';
 import { Column, Row, Rule } from './layout';
 import { Text } from './text';
 import { useStyles } from './theme';
-import { type Colours, space, TOUCH_TARGET } from './tokens';
+import { type Colours, space, TOUCH_TARGET, TYPE } from './tokens';
 
 export const APP_NAME = 'Phonetic Trainer';
 
@@ -52,6 +52,8 @@ export function Screen({
   const styles = useStyles(makeStyles);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
+  // Once the title has scrolled away, the running head takes its place.
+  const [pastTitle, setPastTitle] = useState(false);
   useEffect(() => {
     if (focused) setPageTitle(`${pageTitle} – ${APP_NAME}`);
   }, [focused, pageTitle]);
@@ -79,15 +81,23 @@ export function Screen({
             </View>
           )}
           <Text variant="head" tone="faded" heading={title ? undefined : 1} style={styles.fill}>
-            {head}
+            {pastTitle ? (title ?? head) : head}
           </Text>
           <Row style={styles.actions}>{actions}</Row>
         </Row>
-        {!title && <Rule heavy />}
+        {title ? (
+          <View style={!pastTitle && styles.unseen}>
+            <Rule />
+          </View>
+        ) : (
+          <Rule heavy />
+        )}
       </Column>
       {scroll ? (
         <ScrollView
           key={pageKey}
+          scrollEventThrottle={100}
+          onScroll={(event) => setPastTitle(event.nativeEvent.contentOffset.y > TYPE.title.line)}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
           contentContainerStyle={[styles.grow, { paddingBottom: space(6) + (footer ? 0 : bottomInset) }]}
@@ -111,6 +121,7 @@ const makeStyles = (colours: Colours) =>
     screen: { flex: 1, backgroundColor: colours.paper },
     fill: { flex: 1 },
     grow: { flexGrow: 1 },
+    unseen: { opacity: 0 },
     runningHead: { minHeight: TOUCH_TARGET + space(2), paddingTop: space(1) },
     // The icons' ink, not their touch targets, lines up with the margins.
     back: { marginLeft: -space(3) },

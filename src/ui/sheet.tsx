@@ -12,7 +12,7 @@ import { useStyles, useTheme } from './theme';
 import { ToastHost } from './toast';
 import { type Colours, space } from './tokens';
 
-const GAP_ABOVE = 24;
+const GAP_ABOVE = 48;
 const MAX_HEIGHT = 860;
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 const JUMP = { duration: 1 };

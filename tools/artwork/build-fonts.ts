@@ -26,7 +26,7 @@ async function buildFont(face: keyof typeof FONTS, characters: string): Promise<
   const subset = await subsetFont(source, characters, { targetFormat: 'truetype' });
   const [family, style] = FONTS[face].split('-');
   const font = renameFont(subset, {
-    copyright: (create(source) as Font).copyright,
+    copyright: (create(source) as Font).copyright ?? '',
     family,
     style,
     postScriptName: FONTS[face],

@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+import { clipOf, expect, test } from './support';
+
+declare global {
+  interface Window {
+    playedSeconds: number[];
+  }
+}
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const total = async (page: Page) => Number(await page.getByTestId('total-score').textContent());
+const played = (page: Page) => page.evaluate(() => window.playedSeconds);
+
+test.beforeEach(({ page }) =>
+  // Only watches: the real audio path still plays.
+  page.addInitScript(() => {
+    window.playedSeconds = [];
+    const start = AudioBufferSourceNode.prototype.start;
+    AudioBufferSourceNode.prototype.start = function (when, offset, duration) {
+      window.playedSeconds.push(duration ?? this.buffer!.duration);
+      start.call(this, when, offset, duration);
+    };
+  }),
+);
+
+test('tapping a phone gives its advice and plays that part of the take', async ({ page, microphone }) => {
+  await page.goto('/practice/en.ih.ship');
+  await microphone.say(clipOf('en.sheep'));
+  const vowel = page.getByTestId('phone-1');
+  await expect(vowel).toHaveAccessibleName(/^short i, as in ship: off, \d+, sounded closer to long ee/);
+  await expect(vowel).toContainText('/i/');
+
+  await vowel.click();
+  await expect(page.getByText(/^short i, as in ship · \d+$/)).toBeVisible();
+  await expect(page.getByTestId('phone-advice')).toContainText('Drop your jaw');
+  await expect.poll(() => played(page)).toHaveLength(1);
+  await button(page, 'Play mine').click();
+  await expect.poll(() => played(page)).toHaveLength(2);
+  const [part, whole] = await played(page);
+  expect(part).toBeGreaterThan(0.05);
+  expect(part).toBeLessThan(whole / 2);
+});
+
+test('a mistake shows the mouth moving to the target, and leads to its drill', async ({
+  page,
+  microphone,
+}) => {
+  await page.goto('/practice/en.ih.ship');
+  await microphone.say(clipOf('en.sheep'));
+  await expect(page.getByRole('img', { name: 'yours: long ee, as in sheep' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'target: short i, as in ship' })).toBeVisible();
+  await button(page, 'Drill these two sounds').click();
+  await expect(page).toHaveURL(/drill\/en\.ih-ee/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('Retry records in one touch, and shows the change since the last try', async ({ page, microphone }) => {
+  await page.goto('/practice/en.ih.ship');
+  await microphone.say(clipOf('en.sheep'));
+  await expect(page.getByText('First try at this word')).toBeVisible();
+  const first = await total(page);
+
+  const durationMs = await microphone.load(clipOf('en.ship'));
+  await button(page, 'Retry').click();
+  await microphone.cue.waitFor();
+  await expect(page.getByTestId('level-meter')).toBeVisible();
+  await page.waitForTimeout(durationMs);
+  await microphone.button.click();
+  await expect(page.getByText(`Up ${(await total(page)) - first} since your last try`)).toBeVisible();
+});
+
+test('Japanese shows the accent before the take, and under the pitch curves after it', async ({
+  page,
+  microphone,
+}) => {
+  const pattern = { name: 'Pitch accent: か high, then a fall, さ low' };
+  await page.goto('/practice/ja.k.kasa');
+  await expect(page.getByRole('img', pattern)).toBeVisible();
+  await button(page, 'Hear the melody as a hum').click();
+  await expect.poll(() => played(page)).toHaveLength(1);
+
+  await microphone.say(clipOf('ja.kasa'));
+  const sheet = page.getByRole('dialog', { name: 'Result' });
+  await expect(sheet.getByRole('img', { name: /^Pitch curve\. .* The native one .*falls/ })).toBeVisible();
+  await expect(sheet.getByRole('img', pattern)).toBeVisible();
+  for (const curve of ['take-pitch', 'native-pitch']) {
+    await expect(sheet.getByTestId(curve)).toHaveAttribute('d', /^M[\d.,CLMZe-]{60,}$/);
+  }
+});
+
+test('the pitch curves mark the stressed syllable', async ({ page, microphone }) => {
+  await page.goto('/practice/en.ih.dinner');
+  await microphone.say(clipOf('en.dinner'));
+  await expect(page.getByText('stressed syllable', { exact: true })).toBeVisible();
+  const band = (await page.getByTestId('stressed-syllable').boundingBox())!;
+  const plot = (await page.getByRole('img', { name: /^Pitch curve/ }).boundingBox())!;
+  expect(band.x).toBeCloseTo(plot.x, 0);
+  expect(band.width / plot.width).toBeCloseTo(2 / 4, 1);
+});
