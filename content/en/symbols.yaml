@@ -557,7 +557,7 @@
   features:
     kind: vowel
     height: open
-    backness: near-front
+    backness: central
     lips: neutral
     glide: { height: near-close, backness: near-back, lips: rounded }
   description: Start with your jaw low and your tongue fairly far forward, near the a of cat. Keep your voice on as your jaw closes and your lips round towards the oo of book. The two parts make one smooth syllable.

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { PhoneticSymbol } from '@/catalogue';
@@ -11,7 +11,7 @@ export type BestScores = Partial<Record<string, number>>;
 /** The size of a cell at the reader's text size. */
 export function useCellSize(): { width: number; height: number } {
   const scale = Math.min(Math.max(1, useFontScale()), TYPE.heading.maxScale);
-  return { width: TOUCH_TARGET * scale, height: 48 * scale };
+  return { width: TOUCH_TARGET * scale, height: 50 * scale };
 }
 
 interface ChartCellProps {
@@ -27,7 +27,7 @@ export function ChartCell({ symbol, bestScores, kana, style }: ChartCellProps): 
   const best = bestScores[symbol.id];
   const tone = best === undefined ? 'ink' : scoreTone(best);
   const standing = best === undefined ? 'not practised' : `best score ${best}`;
-  const glyph: ReactNode = (
+  const glyph = (
     <Ipa spoken={symbol.name} variant={kana ? 'small' : 'heading'} tone={kana ? 'faded' : tone}>
       {kana?.ipa ?? symbol.glyph}
     </Ipa>
@@ -45,7 +45,7 @@ export function ChartCell({ symbol, bestScores, kana, style }: ChartCellProps): 
         </Text>
       )}
       {glyph}
-      <ScoreBadge score={best ?? null} variant="tab" />
+      {best !== undefined && <ScoreBadge score={best} variant="tab" />}
     </Touchable>
   );
 }

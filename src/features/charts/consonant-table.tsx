@@ -9,7 +9,7 @@ import { ChartFrame } from './chart-frame';
 import { MANNER_COLUMNS, placeRows } from './consonant-layout';
 
 const CAPTION =
-  'Rows say where a sound is made, columns how. Of a pair, the first has no voice. Under each symbol is your best score.';
+  'Rows say where a sound is made, columns how. Of a pair, the first has no voice. Figures are your best scores.';
 const SLOTS_IN_PAIRS = MANNER_COLUMNS.reduce((sum, { pairs }) => sum + (pairs ? 2 : 1), 0);
 
 /** The IPA's table turned on its side, with each place as a heading, so that it fits the narrowest phone. */
@@ -35,7 +35,7 @@ export function ConsonantTable({
           ))}
         </Row>
         {placeRows(symbols).map(({ place, title, cells }) => (
-          <View key={place} testID={`place-${place}`}>
+          <View key={place}>
             <Text variant="small" style={styles.place}>
               {title} <Text variant="gloss">{place}</Text>
             </Text>

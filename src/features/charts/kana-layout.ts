@@ -28,11 +28,11 @@ const BLOCKS = [
     ),
   },
   {
-    title: 'With ゛ and ゜',
+    title: 'With a voicing mark',
     vowels: FIVE_VOWELS,
     rows: rowsOf('がぎぐげご ざじずぜぞ だぢづでど ばびぶべぼ ぱぴぷぺぽ'),
   },
-  { title: 'With small ゃ ゅ ょ', vowels: ['a', 'ɯ', 'o'], rows: JOINED_ROWS },
+  { title: 'With a y glide', vowels: ['a', 'ɯ', 'o'], rows: JOINED_ROWS },
   { title: 'A beat of their own', vowels: ['', '', ''], rows: rowsOf('んっー') },
 ];
 

@@ -10,7 +10,7 @@ export function KanaTable({ bestScores }: { bestScores: BestScores }): ReactElem
   const styles = useStyles(makeStyles);
   return (
     <View>
-      <Text variant="gloss">Each kana opens its first sound, and shows your best score for it.</Text>
+      <Text variant="gloss">Each kana opens its first sound. Figures are your best scores.</Text>
       {kanaBlocks().map(({ title, rows }) => (
         <Section key={title} title={title}>
           {rows.map((row, index) => (
@@ -34,5 +34,5 @@ const makeStyles = (colours: Colours) =>
   StyleSheet.create({
     row: { borderLeftWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
     cell: { flex: 1, borderRightWidth: 1, borderColor: colours.rule },
-    kana: { paddingVertical: space(1) },
+    kana: { flexGrow: 1, paddingVertical: space(1) },
   });

@@ -7,7 +7,7 @@ import { placeRows } from './consonant-layout';
 import { kanaBlocks } from './kana-layout';
 import { placeVowels, vowelFamilies } from './vowel-layout';
 
-const cell = { width: 44, height: 48 };
+const cell = { width: 44, height: 50 };
 const idsOf = (symbols) => symbols.map(({ id }) => id).sort();
 
 describe.each(LANGUAGE_CODES)('%s', (language) => {

@@ -25,8 +25,7 @@ const MAX_WIDTH = 460;
 const TEXTS: Record<VowelFamily['name'], { title: string; caption: string }> = {
   steady: {
     title: 'Steady vowels',
-    caption:
-      'Where the top of the tongue is, with the lips to the left. Under each symbol is your best score.',
+    caption: 'Where the top of the tongue is, with the lips to the left. Figures are your best scores.',
   },
   nasal: { title: 'Nasal vowels', caption: 'Air flows through the nose as well as the mouth.' },
   gliding: { title: 'Gliding vowels', caption: 'Start at the symbol and move along the arrow.' },
@@ -72,7 +71,7 @@ export function VowelCharts({
 function glideArrow(from: Point, to: Point, clearance: number): string {
   const length = distance(from, to);
   if (length <= clearance + 8) return '';
-  const tip = blend(from, to, length > 3 * clearance ? 1 - clearance / length : 1);
+  const tip = blend(from, to, length > 3 * clearance ? 1 - 16 / length : 1);
   return straight([blend(from, to, clearance / length), tip]) + arrowHead(from, tip);
 }
 
@@ -93,7 +92,7 @@ function Quadrilateral({
     straight(corners.map(([openness, backness]) => chartPoint(openness, backness, size)));
   const placed = placeVowels(vowels, size);
   const arrows = placed.map(({ vowel: { features }, at }) =>
-    features.glide ? glideArrow(at, shapePoint(features.glide, size), 0.55 * cell.height) : '',
+    features.glide ? glideArrow(at, shapePoint(features.glide, size), 0.6 * cell.height) : '',
   );
   return (
     <>
@@ -105,6 +104,11 @@ function Quadrilateral({
         <View aria-hidden>
           <Svg width={width} height={height} fill="none">
             <Path
+              d={`${through([0, 0], [0, 1], [1, 1], [1, 0])}Z`}
+              fill={colours.wash}
+              stroke={colours.faded}
+            />
+            <Path
               d={
                 through([1 / 3, 0], [1 / 3, 1]) +
                 through([2 / 3, 0], [2 / 3, 1]) +
@@ -112,7 +116,6 @@ function Quadrilateral({
               }
               stroke={colours.rule}
             />
-            <Path d={`${through([0, 0], [0, 1], [1, 1], [1, 0])}Z`} stroke={colours.faded} />
             <Path d={arrows.join('')} stroke={colours.rubric} strokeWidth={1.5} strokeLinejoin="round" />
           </Svg>
         </View>
@@ -141,6 +144,11 @@ function Quadrilateral({
 const makeStyles = (colours: Colours) =>
   StyleSheet.create({
     chart: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
-    vowel: { position: 'absolute', backgroundColor: colours.paper, borderRadius: 18 },
+    vowel: {
+      position: 'absolute',
+      backgroundColor: colours.sheet,
+      borderWidth: 1,
+      borderColor: colours.rule,
+    },
     low: { position: 'absolute' },
   });

@@ -68,8 +68,8 @@ export interface VowelFamily {
   vowels: Vowel[];
 }
 
-function familyOf({ nasal, glide, rhotic }: VowelFeatures): VowelFamily['name'] {
-  if (rhotic || glide?.rhotic) return 'r-coloured';
+function familyOf({ nasal, glide }: VowelFeatures): VowelFamily['name'] {
+  if (glide?.rhotic) return 'r-coloured';
   if (glide) return 'gliding';
   return nasal ? 'nasal' : 'steady';
 }

@@ -67,7 +67,7 @@ const LIPS: Record<VowelShape['lips'], string> = {
   spread: 'spread',
   neutral: 'relaxed',
   rounded: 'rounded',
-  compressed: 'close but flat',
+  compressed: 'narrow and flat',
 };
 
 export const asSentence = (parts: (string | false | undefined)[]): string =>
@@ -101,7 +101,7 @@ function describeVowel(vowel: VowelFeatures): string {
   return asSentence([
     `tongue ${describeTongue(vowel)}`,
     glide && `then ${describeTongue(glide)}`,
-    `lips ${describeLips(vowel)}`,
+    describeLips(vowel),
     nasal && 'air through both mouth and nose',
     voiceless && 'voice off',
   ]);
@@ -111,11 +111,11 @@ function describeVowel(vowel: VowelFeatures): string {
 export function describeLips(segment: Segment): string {
   if (segment.kind === 'vowel') {
     const { lips, glide } = segment;
-    return glide && glide.lips !== lips ? `${LIPS[lips]}, then ${LIPS[glide.lips]}` : LIPS[lips];
+    return `lips ${LIPS[lips]}${glide && glide.lips !== lips ? `, then ${LIPS[glide.lips]}` : ''}`;
   }
-  if (segment.place === 'labiodental') return 'on the teeth';
-  if (segment.place === 'bilabial') return segment.manner === 'fricative' ? 'almost shut' : 'shut';
-  return LIPS[segment.lips ?? 'neutral'];
+  if (segment.place === 'labiodental') return 'lower lip tucked in';
+  if (segment.place === 'bilabial') return segment.manner === 'fricative' ? 'lips almost shut' : 'lips shut';
+  return `lips ${LIPS[segment.lips ?? 'neutral']}`;
 }
 
 /** The diagram in words. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Row, Stack, Text } from '@/ui';
+import { Button, LARGE_TEXT, Row, Stack, Text, useFontScale } from '@/ui';
 
-import { describeLips, describeMouth, placeNameOf } from './describe';
+import { asSentence, describeLips, describeMouth, placeNameOf } from './describe';
 import { DrawingView } from './drawing-view';
 import { drawFrontView } from './drawing/front-view';
 import { drawSideView } from './drawing/side-view';
@@ -24,17 +24,19 @@ export function MouthViews({ segment, from, to, legend }: MouthViewsProps): Reac
   const { progress, replay } = useMovement(from !== undefined);
   const pose = from ? poseBetween(from, to, progress) : to;
   const placeName = progress === 1 ? placeNameOf(segment) : undefined;
-  const lips = `Lips ${describeLips(segment)}`;
+  const isStacked = useFontScale() > LARGE_TEXT;
+  const Group = isStacked ? Stack : Row;
+  const lips = asSentence([describeLips(segment)]);
   return (
-    <Row gap={3} style={styles.views}>
-      <View style={styles.side}>
+    <Group gap={3} style={styles.views}>
+      <View style={!isStacked && styles.side}>
         <DrawingView
           drawing={drawSideView(pose, { ghost: from, placeName })}
           label={`Side view of the mouth. ${describeMouth(segment)}`}
         />
       </View>
-      <Stack gap={1} align="center" style={styles.front}>
-        <DrawingView drawing={drawFrontView(pose, from)} label={`Front view of the mouth. ${lips}.`} />
+      <Stack gap={1} align="center" style={isStacked ? styles.below : styles.front}>
+        <DrawingView drawing={drawFrontView(pose, from)} label={`Front view of the mouth. ${lips}`} />
         <View aria-hidden>
           <Text variant="gloss" align="center">
             {lips}
@@ -45,7 +47,7 @@ export function MouthViews({ segment, from, to, legend }: MouthViewsProps): Reac
           <Button kind="plain" icon="retry" label="Again" spoken="Show the movement again" onPress={replay} />
         )}
       </Stack>
-    </Row>
+    </Group>
   );
 }
 
@@ -53,4 +55,5 @@ const styles = StyleSheet.create({
   views: { width: '100%', maxWidth: 460, alignSelf: 'center' },
   side: { flex: 7 },
   front: { flex: 4 },
+  below: { width: '70%', alignSelf: 'center' },
 });

@@ -84,17 +84,23 @@ function indexOf(language: LanguageCode): IndexedExample[] {
   return indexes[language];
 }
 
-function findExamples(language: LanguageCode, { text, sounds, isOnlyIpa }: Query): ExampleWord[] {
+function findExamples(
+  language: LanguageCode,
+  { text, sounds, isOnlyIpa }: Query,
+  symbols: PhoneticSymbol[],
+): ExampleWord[] {
   const byText = (test: (form: string) => boolean) => (item: IndexedExample) =>
     !isOnlyIpa && item.forms.some(test);
   const found = ranked(indexOf(language), [
     byText((form) => form === text),
     (item) => item.sounds === sounds,
     ({ meaning }) => !isOnlyIpa && meaning === ` ${text}`,
+    ({ example }) => symbols.some(({ id }) => id === example.symbolId),
     byText((form) => form.startsWith(text)),
     byText((form) => form.includes(text)),
     ({ meaning }) => !isOnlyIpa && text.length > 2 && meaning.includes(` ${text}`),
-    (item) => sounds !== undefined && item.sounds.includes(sounds),
+    // The examples of a single sound are those of its symbol, above.
+    (item) => sounds !== undefined && symbols.length === 0 && item.sounds.includes(sounds),
   ]);
   const byWord = new Map<string, ExampleWord>();
   for (const { example } of found) {
@@ -113,8 +119,6 @@ export function search(typed: string, language: LanguageCode): SearchResults {
     isOnlyIpa: /^\s*[/[]/.test(typed),
   };
   if (query.text === '') return { symbols: [], examples: [] };
-  return {
-    symbols: findSymbols(catalogueOf(language).symbols, query),
-    examples: findExamples(language, query),
-  };
+  const symbols = findSymbols(catalogueOf(language).symbols, query);
+  return { symbols, examples: findExamples(language, query, symbols) };
 }

@@ -29,7 +29,7 @@ export interface Drawing {
 }
 
 export const TONGUE_LINE = { stroke: 'rubric', width: 2.2 } as const;
-export const LABEL_SIZE = 18;
+export const LABEL_SIZE = 20;
 export const GHOST = { stroke: 'ink', width: 1.6, dash: '5 4' } as const;
 
 const path = line<Point>().digits(1);
