@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { type PhoneticSymbol, symbolById } from '@/catalogue';
 import { AcrossLanguages } from '@/features/across';
 import { MouthPlate } from '@/features/mouth';
+import { SymbolContrasts } from '@/features/pairs/symbol-contrasts';
 import { MissingVoiceNotice, useSpeech } from '@/features/playback';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { LANGUAGE_NAMES } from '@/scoring';
@@ -91,6 +92,7 @@ function SymbolDetail({ symbol, review }: { symbol: PhoneticSymbol; review: Revi
           <ExampleEntry key={example.id} example={example} speech={speech} />
         ))}
       </Section>
+      <SymbolContrasts symbol={symbol} />
       <AcrossLanguages symbol={symbol} />
     </Screen>
   );

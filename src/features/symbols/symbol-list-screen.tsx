@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import { isLanguageCode, languageOf, SYMBOL_GROUPS, type SymbolGroup } from '@/catalogue';
 import { CourseEntry } from '@/features/course';
+import { DrillLinks } from '@/features/round/drill-links';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import type { LanguageCode } from '@/scoring';
 import { storage } from '@/storage';
@@ -33,6 +34,7 @@ function SymbolList({ language }: { language: LanguageCode }): ReactElement {
       <CourseEntry language={language} />
       <Segments label="Symbol group" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
       <SymbolViews language={language} group={group} />
+      <DrillLinks language={language} />
     </Screen>
   );
 }

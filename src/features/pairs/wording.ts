@@ -1,0 +1,43 @@
+import { catalogueOf, type Contrast, symbolById } from '@/catalogue';
+import type { ScoreComponent } from '@/scoring';
+
+import { focusIn, otherSide } from './difference';
+import type { Trial } from './trials';
+
+const COMPONENTS: Record<Contrast['kind'], ScoreComponent> = {
+  sound: 'sound',
+  length: 'length',
+  stress: 'pitch',
+  accent: 'pitch',
+};
+
+/** Stress and accent contrasts are titled in words, and the others in symbols. */
+export const isProsodic = ({ kind }: Contrast): boolean => kind === 'stress' || kind === 'accent';
+
+export function spokenTitle(contrast: Contrast): string {
+  if (isProsodic(contrast)) return contrast.title.replace(' / ', ' or ');
+  return contrast.symbolIds.map((id) => symbolById(id)?.name).join(', or ');
+}
+
+/** The one sound that was asked for and the one said in its place, where the words differ in just that. */
+export function substitutionIn(
+  { pair, side }: Trial,
+  kind: Contrast['kind'],
+): { asked: string; heard: string } | undefined {
+  const [asked, heard] = [side, otherSide(side)].map((each) => {
+    const { feature, index, count, absent } = focusIn(pair, each, kind);
+    return feature === 'sound' && count === 1 && !absent ? pair[each].phones[index].ipa : undefined;
+  });
+  return asked && heard ? { asked, heard } : undefined;
+}
+
+/** What to change after saying the other word: the tip for that very mistake, else the symbol's own. */
+export function correctionFor(contrast: Contrast, trial: Trial): string {
+  const symbolId = contrast.symbolIds[trial.side];
+  const tips = catalogueOf(contrast.languageCode).tips.filter((tip) => tip.symbolId === symbolId);
+  const said = substitutionIn(trial, contrast.kind);
+  const tip =
+    tips.find(({ mistake }) => said && mistake?.asked === said.asked && mistake.heard === said.heard) ??
+    tips.find(({ mistake, component }) => !mistake && component === COMPONENTS[contrast.kind]);
+  return tip?.text ?? contrast.hint;
+}
