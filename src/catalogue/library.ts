@@ -6,14 +6,13 @@ import type { PackedLanguage } from './packed';
 import type { Contrast, ExampleWord, LanguageCatalogue, PhoneticSymbol, Word } from './types';
 import { unpackLanguage } from './unpack';
 
-/* eslint-disable @typescript-eslint/no-require-imports -- an import would load all four at start-up */
+// An import would load all four at start-up.
 const SOURCES: Record<LanguageCode, () => PackedLanguage> = {
   en: () => require('./generated/en.json'),
   fr: () => require('./generated/fr.json'),
   ja: () => require('./generated/ja.json'),
   de: () => require('./generated/de.json'),
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 interface LoadedLanguage {
   catalogue: LanguageCatalogue;

@@ -16,6 +16,8 @@ describe('correctionFor', () => {
     ['fr', 'ɹ', 'ʁ', 'Back of the tongue near the uvula, air rubbing through the gap.'],
     ['fr', 'kʰ', 'k', 'No puff of air.'],
     ['en', 's', 'θ', 'Tongue tip between the teeth.'],
+    ['en', 'ɛ', 'eɪ', 'While you say it, move the tongue up.'],
+    ['en', 'v', 'w', 'Back of the tongue near the soft palate, lips rounded, air flowing freely.'],
     ['en', 's', 'z', 'Voice on.'],
     ['ja', 'u', 'ɯ', 'Move the tongue forward, unround the lips.'],
   ])('in %s, from %s to %s', (language, heard, asked, advice) => {

@@ -53,7 +53,12 @@ function shapeMoves(heard: VowelShape, asked: VowelShape): Move[] {
 
 function vowelMoves(heard: VowelFeatures, asked: VowelFeatures): Move[] {
   if (heard.glide && !asked.glide) return ['hold the tongue and lips still, with no glide'];
-  if (asked.glide && !heard.glide) return ['glide as you say it', ...shapeMoves(heard, asked.glide)];
+  if (asked.glide && !heard.glide) {
+    // eɪ and oʊ only rise: that they end a little nearer the centre is nothing to aim for.
+    const staysPut = Math.abs(BACKNESS[asked.glide.backness] - BACKNESS[heard.backness]) < 0.25;
+    const end = staysPut ? { ...asked.glide, backness: heard.backness } : asked.glide;
+    return ['while you say it', ...shapeMoves(heard, end)];
+  }
   return [
     ...shapeMoves(heard, asked),
     ...(heard.glide && asked.glide
@@ -73,6 +78,7 @@ function consonantMoves(heard: ConsonantFeatures, asked: ConsonantFeatures): Mov
   const isPalatalised = ({ secondary }: ConsonantFeatures): number => Number(secondary === 'palatalised');
   return [
     changed(describePlace),
+    asked.lips === 'rounded' && heard.lips !== 'rounded' && 'lips rounded',
     changed(describeAirflow),
     byDirection(isPalatalised(asked) - isPalatalised(heard), 'middle of the tongue raised', 'no y sound'),
     byDirection(Number(!!asked.aspirated) - Number(!!heard.aspirated), 'a puff of air', 'no puff of air'),
