@@ -1,27 +1,11 @@
 import type { Page } from '@playwright/test';
 import { clipOf, expect, test } from './support';
-
-declare global {
-  interface Window {
-    playedSeconds: number[];
-  }
-}
+import { played, watchPlayback } from './support/playback';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const total = async (page: Page) => Number(await page.getByTestId('total-score').textContent());
-const played = (page: Page) => page.evaluate(() => window.playedSeconds);
 
-test.beforeEach(({ page }) =>
-  // Only watches: the real audio path still plays.
-  page.addInitScript(() => {
-    window.playedSeconds = [];
-    const start = AudioBufferSourceNode.prototype.start;
-    AudioBufferSourceNode.prototype.start = function (when, offset, duration) {
-      window.playedSeconds.push(duration ?? this.buffer!.duration);
-      start.call(this, when, offset, duration);
-    };
-  }),
-);
+test.beforeEach(watchPlayback);
 
 test('tapping a phone gives its advice and plays that part of the take', async ({ page, microphone }) => {
   await page.goto('/practice/en.ih.ship');

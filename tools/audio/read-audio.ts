@@ -32,7 +32,8 @@ async function formatOf(file: FileHandle): Promise<Format> {
   const { buffer, bytesRead } = await file.read(new Uint8Array(CHUNK_BYTES), 0, CHUNK_BYTES, 0);
   if (bytesRead === 0) throw new UnusableAudio('the file is empty');
   const format = audioType(buffer.slice(0, bytesRead));
-  if (!format) throw new UnusableAudio('it is not audio (WAV, MP3, FLAC, Ogg, Opus and M4A are read)');
+  if (!format)
+    throw new UnusableAudio('it is not audio in a known format (WAV, MP3, FLAC, Ogg, Opus or M4A)');
   return format as Format;
 }
 
@@ -61,7 +62,9 @@ async function decodeFile(file: FileHandle, maxSeconds: number): Promise<Audio> 
 
   const channels: SampleBuffer[] = [];
   let sampleRateHz = 0;
-  for await (const { channelData, sampleRate } of decodeChunked(source, format)) {
+  // The decoder counts on `slice` to copy, which a Buffer's does not.
+  const chunks = source.map((chunk: Buffer) => new Uint8Array(chunk));
+  for await (const { channelData, sampleRate } of decodeChunked(chunks, format)) {
     sampleRateHz = sampleRate;
     if (!(sampleRateHz >= MIN_RATE_HZ && sampleRateHz <= MAX_RATE_HZ)) {
       throw new UnusableAudio(`its sample rate, ${sampleRateHz} Hz, is not one for speech`);
