@@ -1,9 +1,9 @@
 import { err, ok, type Result } from 'neverthrow';
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/scoring';
 
-export const FEATURES = ['sound', 'stress', 'accent'] as const;
+const FEATURES = ['sound', 'stress', 'accent'] as const;
 const MAX_REFERENCES = 16;
 
 /** "EN", "en-US" and "English" all mean "en". */
@@ -13,7 +13,7 @@ function languageCodeOf(typed: string): string {
 }
 
 const must = (key: string, be: string): string => `"${key}" must be ${be}`;
-const path = (problem: string): z.ZodMiniString<string> => z.string(problem).check(z.minLength(1, problem));
+const path = (problem: string): z.ZodString => z.string(problem).min(1, problem);
 
 const LANGUAGE = must('language', `one of ${LANGUAGE_CODES.join(', ')}`);
 const TARGET = must('target', "a phone's index, counted from 0");
@@ -22,17 +22,12 @@ const REFERENCES = must('references', `a list of at most ${MAX_REFERENCES} paths
 const REQUEST = z.object(
   {
     audio: path(must('audio', 'the path of a recording')),
-    language: z.pipe(
-      z.pipe(z.string(LANGUAGE), z.transform(languageCodeOf)),
-      z.enum(LANGUAGE_CODES, LANGUAGE),
-    ),
-    text: z.nullish(z.string(must('text', 'an example word'))),
-    ipa: z.nullish(z.string(must('ipa', 'a transcription'))),
-    target: z.nullish(z.int(TARGET).check(z.nonnegative(TARGET))),
-    feature: z.nullish(z.enum(FEATURES, must('feature', `one of ${FEATURES.join(', ')}`))),
-    references: z.nullish(
-      z.array(path(REFERENCES), REFERENCES).check(z.maxLength(MAX_REFERENCES, REFERENCES)),
-    ),
+    language: z.string(LANGUAGE).transform(languageCodeOf).pipe(z.enum(LANGUAGE_CODES, LANGUAGE)),
+    text: z.string(must('text', 'an example word')).nullish(),
+    ipa: z.string(must('ipa', 'a transcription')).nullish(),
+    target: z.int(TARGET).nonnegative(TARGET).nullish(),
+    feature: z.enum(FEATURES, must('feature', `one of ${FEATURES.join(', ')}`)).nullish(),
+    references: z.array(path(REFERENCES), REFERENCES).max(MAX_REFERENCES, REFERENCES).nullish(),
   },
   'a request must be a JSON object',
 );
