@@ -1,4 +1,4 @@
-import { SAMPLE_RATE_HZ } from '@/scoring';
+import { SAMPLE_RATE_HZ } from '@/scoring/signal/mel-spectrum';
 
 const HEADER_BYTES = 44;
 const FULL_SCALE = 32767;

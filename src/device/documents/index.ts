@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Documents } from './types';
 
@@ -7,6 +7,15 @@ import type { Documents } from './types';
 function discardCached(folder: 'exports' | 'DocumentPicker'): void {
   const directory = new Directory(Paths.cache, folder);
   if (directory.exists) directory.delete();
+}
+
+function withHandle<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 export const documents: Documents = {
@@ -17,15 +26,11 @@ export const documents: Documents = {
     const file = new File(assets[0].uri);
     return {
       size: file.size,
-      async read(offset, length) {
-        const handle = file.open(FileMode.ReadOnly);
-        try {
+      read: async (offset, length) =>
+        withHandle(file, FileMode.ReadOnly, (handle) => {
           handle.offset = offset;
           return handle.readBytes(length);
-        } finally {
-          handle.close();
-        }
-      },
+        }),
     };
   },
   create(name, mimeType) {
@@ -34,7 +39,9 @@ export const documents: Documents = {
     const file = new File(Paths.cache, 'exports', name);
     file.create({ intermediates: true });
     return {
-      append: (text) => file.write(text, { append: true }),
+      // Not File.write with `append`: on iOS that uses a call that crashes the app when the disk is full.
+      append: (text) =>
+        withHandle(file, FileMode.Append, (handle) => handle.writeBytes(new TextEncoder().encode(text))),
       deliver: () => shareAsync(file.uri, { mimeType }),
     };
   },

@@ -40,6 +40,12 @@ function describe({ problem, storageFull, unsavedAttempts }: Trouble): { title: 
   }
 }
 
+/** For a sheet, which covers the notice below: says at once if the attempt was not saved in full. */
+export function SaveWarning(): ReactElement | null {
+  const trouble = useStorageNotice();
+  return trouble && <Notice tone="rubric" {...describe(trouble)} />;
+}
+
 /** Takes its own room below every screen, so that it hides no control. */
 export function StorageNotice(): ReactElement | null {
   const trouble = useStorageNotice();
