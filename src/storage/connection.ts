@@ -37,6 +37,7 @@ export class Connection {
   private database: Database | null = null;
   private loaded = false;
   private running = 0;
+  private persistence: Promise<unknown> | undefined;
 
   constructor(
     readonly host: DatabaseHost,
@@ -52,6 +53,11 @@ export class Connection {
 
   get isIdle(): boolean {
     return this.running === 0;
+  }
+
+  /** For when there is first something to lose, since some browsers put the question to the learner. */
+  requestPersistence(): void {
+    this.persistence ??= this.host.requestPersistence?.().catch(() => false);
   }
 
   /** Runs `work` alone, across all tabs, loading first if need be. */

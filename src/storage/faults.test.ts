@@ -11,7 +11,7 @@ import {
   practise,
   SHIP,
   summaryOf,
-} from './testing/fixtures';
+} from './testing/helpers';
 import { takeOf } from './testing/samples';
 
 afterEach(() => vi.useRealTimers());

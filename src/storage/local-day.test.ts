@@ -1,7 +1,7 @@
 import { afterEach, expect, it, vi } from 'vitest';
 import { addDays, daysBetween, localDay, wallClockOf } from './local-day';
 import { statsOf } from './testing/device';
-import { historyOf, newDevice, practise } from './testing/fixtures';
+import { historyOf, newDevice, practise } from './testing/helpers';
 
 afterEach(() => vi.unstubAllEnvs());
 

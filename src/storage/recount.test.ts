@@ -5,7 +5,7 @@ import { keyOf } from './keys';
 import { dayOf } from './local-day';
 import { sumOfTotals } from './progress';
 import { statsOf, TestDevice } from './testing/device';
-import { expectFilesToMatchLinks, historyOf, SHIP, summaryOf } from './testing/fixtures';
+import { expectFilesToMatchLinks, historyOf, SHIP, summaryOf } from './testing/helpers';
 import { takeOf } from './testing/samples';
 
 const english = catalogueOf('en').symbols.flatMap((symbol) => symbol.examples);

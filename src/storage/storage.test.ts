@@ -4,7 +4,7 @@ import { FAVOURITE, favouritesOf } from './preferences';
 import { reviewOrder } from './review-order';
 import { rankByWeakness } from './statistics/language-stats';
 import { statsOf } from './testing/device';
-import { expectFilesToMatchLinks, historyOf, newDevice, practise, SHIP, summaryOf } from './testing/fixtures';
+import { expectFilesToMatchLinks, historyOf, newDevice, practise, SHIP, summaryOf } from './testing/helpers';
 import { takeOf } from './testing/samples';
 
 const JAPANESE = catalogueOf('ja').symbols[0].examples[0];

@@ -51,7 +51,6 @@ export class PracticeStorage {
   readonly connection: Connection;
   readonly store: Store;
   private readonly outbox: Outbox;
-  private persistence: Promise<unknown> | undefined;
 
   constructor(private readonly dependencies: StorageDependencies) {
     this.connection = new Connection(dependencies.host, dependencies.files, () => void this.outbox.flush());
@@ -123,8 +122,7 @@ export class PracticeStorage {
     // What could not be read back is never written.
     const { data, error } = attemptSchema.safeParse(attempt);
     if (error) return errAsync({ kind: 'unavailable', detail: z.prettifyError(error) });
-    // Asked only once there is something to lose, since some browsers put it to the learner.
-    this.persistence ??= this.connection.host.requestPersistence?.().catch(() => false);
+    this.connection.requestPersistence();
     return this.outbox.save({ attempt: data, wav: this.settings().keepRecordings ? wav : null });
   }
 

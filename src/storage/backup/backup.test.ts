@@ -11,7 +11,7 @@ import {
   practise,
   SHIP,
   summaryOf,
-} from '../testing/fixtures';
+} from '../testing/helpers';
 import { documentOf, takeOf } from '../testing/samples';
 import { exportCsv } from './csv';
 import { exportBackup } from './export';

@@ -41,6 +41,7 @@ export function importBackup(
     }
 
     yield* storage.start();
+    connection.requestPersistence();
     const favouritesBefore = store.getRowCount(FAVOURITE);
     const recordingsBefore = sumOfTotals(store, 'recordings');
     let attempts = 0;
