@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { clipOf, expect, type Microphone, test } from './support';
+import { axeFindings } from './support/axe';
 import { overflowing, setTextScale } from './support/layout';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -62,15 +62,6 @@ async function tour(page: Page, microphone: Microphone, inspect: (screen: string
   }
 }
 
-async function axeFindings(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
-    );
-}
-
 async function tabTo(page: Page, target: Locator) {
   await target.waitFor();
   const isFocused = () => target.evaluate((element) => element === document.activeElement);
@@ -114,7 +105,7 @@ test('the keyboard alone goes from Learn to a score and on to the next word', as
     await page.keyboard.press(key);
   };
   await page.goto('/');
-  await press(page.getByTestId('language-en'));
+  await press(button(page, /^English, /));
   await press(tab(page, 'Consonants'), 'Space');
   await expect(page.getByTestId('symbol-en.th')).toBeVisible();
   await press(tab(page, 'Vowels'));

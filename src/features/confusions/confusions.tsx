@@ -1,19 +1,18 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { contrastForPhones, symbolsForPhone } from '@/catalogue';
 import { spokenTip } from '@/features/result/result-wording';
+import { openDrill } from '@/features/round';
 import { openSymbol } from '@/features/symbols';
 import type { LanguageCode } from '@/scoring';
 import { type Confusion, useLanguageStats } from '@/storage';
-import { Entry, Icon, type IconName, Ipa, Row, Section, space, Text, type Tone } from '@/ui';
+import { Entry, Icon, type IconName, Ipa, Row, Section, Text, type Tone } from '@/ui';
 
 import { habitsOf, type Trend, trendOf } from './trend';
 import { describeConfusion } from './wording';
 
 const TRENDS: Record<Trend, { words: string; tone: Tone; icon?: IconName }> = {
-  'too-early': { words: 'too early for a trend', tone: 'faded' },
+  'too-early': { words: 'no trend yet', tone: 'faded' },
   gone: { words: 'gone', tone: 'good', icon: 'check' },
   shrinking: { words: 'shrinking', tone: 'good', icon: 'down' },
   steady: { words: 'steady', tone: 'close', icon: 'minus' },
@@ -43,7 +42,7 @@ function remedyFor(
   language: LanguageCode,
 ): { label: string; open: () => void } | undefined {
   const contrast = contrastForPhones(asked, heard, language);
-  if (contrast) return { label: 'Drill', open: () => router.push(`/drill/${contrast.id}`) };
+  if (contrast) return { label: 'Drill', open: () => openDrill(contrast.id) };
   const symbol = symbolsForPhone(asked, language).at(0);
   return symbol && { label: 'Study', open: () => openSymbol(symbol.id) };
 }
@@ -59,8 +58,8 @@ function ConfusionEntry({
   const trend = trendOf(confusion);
   const { words, tone, icon } = TRENDS[trend];
   const remedy = remedyFor(confusion, language);
-  const before = trend === 'too-early' ? '' : `, from ${earlier.count} in ${earlier.opportunities}`;
-  const counts = `${recent.count} in the last ${recent.opportunities}${before}`;
+  const before = trend === 'too-early' ? '' : `; ${earlier.count} of ${earlier.opportunities} before`;
+  const counts = `${recent.count} of the last ${recent.opportunities} tries${before}`;
   const spoken = spokenTip(`/${asked}/ ${describeConfusion(heard)}`, language);
   return (
     <Entry
@@ -68,25 +67,25 @@ function ConfusionEntry({
       label={[spoken, counts, words, remedy?.label].filter(Boolean).join('. ')}
       onPress={remedy?.open}
       title={
-        <Row wrap style={styles.title}>
-          <Ipa variant="transcription" spoken={spoken}>
-            {asked}
-            <Text variant="gloss">{heard === '' ? '\u2002left out' : '\u2002said as\u2002'}</Text>
-            {heard}
-          </Ipa>
+        <Ipa variant="transcription" spoken={spoken}>
+          {asked}
+          <Text variant="gloss">{heard === '' ? '\u2002left out' : '\u2002said as\u2002'}</Text>
+          {heard}
+        </Ipa>
+      }
+      detail={
+        <>
+          <Text variant="gloss">{counts}</Text>
           <Row gap={1}>
             {icon && <Icon name={icon} size={14} tone={tone} />}
             <Text variant={icon ? 'label' : 'gloss'} tone={tone}>
               {words}
             </Text>
           </Row>
-        </Row>
+        </>
       }
-      detail={counts}
       trailing={remedy && <Text variant="strong">{remedy.label}</Text>}
       chevron={remedy !== undefined}
     />
   );
 }
-
-const styles = StyleSheet.create({ title: { columnGap: space(4) } });

@@ -1,15 +1,22 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { describeDay } from '@/features/progress/dates';
+import { openPairs, openQuiz, recentRecord, recentScore } from '@/features/round';
 import type { LanguageCode } from '@/scoring';
 import { type DrillKind, localDay, type Tally, useLanguageStats, useToday } from '@/storage';
-import { Entry, scoreTone, Section, Text } from '@/ui';
+import { Entry, ScoreBadge, Section, Text } from '@/ui';
 
-const DRILLS: { kind: DrillKind; title: string; route: 'pairs' | 'quiz' }[] = [
-  { kind: 'listening', title: 'Pairs by ear', route: 'pairs' },
-  { kind: 'speaking', title: 'Pairs aloud', route: 'pairs' },
-  { kind: 'quiz', title: 'IPA quiz', route: 'quiz' },
+interface Drill {
+  kind: DrillKind;
+  title: string;
+  open: (language: LanguageCode) => void;
+}
+
+const DRILLS: Drill[] = [
+  { kind: 'listening', title: 'Minimal pairs, listening', open: openPairs },
+  { kind: 'speaking', title: 'Minimal pairs, speaking', open: openPairs },
+  { kind: 'quiz', title: 'IPA quiz', open: openQuiz },
 ];
 
 /** How each drill has gone in a language, and when its sounds were last checked. */
@@ -23,18 +30,10 @@ export function DrillResults({ language }: { language: LanguageCode }): ReactEle
   const checked = soundCheck ? describeDay(localDay(new Date(soundCheck.lastAt)), today) : 'Not taken yet';
   return (
     <Section title="Drills and checks">
-      {DRILLS.map(
-        ({ kind, title, route }) =>
-          drills[kind] && (
-            <DrillEntry
-              key={kind}
-              kind={kind}
-              title={title}
-              tally={drills[kind]}
-              href={`/${route}/${language}`}
-            />
-          ),
-      )}
+      {DRILLS.map((drill) => {
+        const tally = drills[drill.kind];
+        return tally && <DrillEntry key={drill.kind} drill={drill} tally={tally} language={language} />;
+      })}
       <Entry
         label={`Sound check, ${checked}`}
         onPress={() => router.push(`/check/${language}`)}
@@ -47,29 +46,25 @@ export function DrillResults({ language }: { language: LanguageCode }): ReactEle
 }
 
 interface DrillEntryProps {
-  kind: DrillKind;
-  title: string;
+  drill: Drill;
   tally: Tally;
-  href: Href;
+  language: LanguageCode;
 }
 
-function describeTally({ right, answers, recent }: Tally): string {
-  const lately =
-    answers > recent.length ? `, ${recent.filter(Boolean).length} of the last ${recent.length}` : '';
-  return `${right} of ${answers} right${lately}`;
-}
-
-function DrillEntry({ kind, title, tally, href }: DrillEntryProps): ReactElement {
-  const detail = describeTally(tally);
-  const percent = Math.round((100 * tally.right) / tally.answers);
+function DrillEntry({ drill: { kind, title, open }, tally, language }: DrillEntryProps): ReactElement {
+  const { right, answers, recent } = tally;
+  const detail =
+    answers > recent.length
+      ? `${recentRecord(tally)} right lately, ${right} of ${answers} in all`
+      : `${recentRecord(tally)} right`;
   return (
     <Entry
       testID={`drill-result-${kind}`}
-      label={`${title}, ${detail}`}
-      onPress={() => router.push(href)}
+      label={`${title}: ${detail}`}
+      onPress={() => open(language)}
       title={<Text variant="strong">{title}</Text>}
       detail={detail}
-      trailing={<Text variant="strong" tone={scoreTone(percent)}>{`${percent}%`}</Text>}
+      trailing={<ScoreBadge score={recentScore(tally)} />}
       chevron
     />
   );

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { statsOf } from '@/storage/testing/device';
-import { newDevice, practise, SHIP } from '@/storage/testing/fixtures';
+import { newDevice, practise, SHIP } from '@/storage/testing/helpers';
 
 import { habitsOf, trendOf } from './trend';
 

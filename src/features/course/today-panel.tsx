@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
 import { addDays, useSettings } from '@/storage';
-import { Button, Entry, Ipa, Row, space, Stack, Text } from '@/ui';
+import { Button, Entry, Ipa, Row, Rule, space, Stack, Text } from '@/ui';
 
 import { isFinished, planSession } from './plan/session';
 import { openCheck, openToday } from './routes';
@@ -13,7 +13,7 @@ import { type Course, isNewcomer, useCourse, useTodaysSession } from './use-cour
 import { describeTimeLeft, glyphsOf, namesOf } from './wording';
 
 /** Kept free while the course loads, so that the languages below do not jump. */
-const USUAL_HEIGHT = 196;
+const USUAL_HEIGHT = 186;
 
 /** The head of Learn: the sound check for a newcomer, then each day's practice in the language last used. */
 export function TodayPanel(): ReactElement {
@@ -43,7 +43,7 @@ function Panel({
   children,
 }: {
   title: string;
-  aside: string;
+  aside?: string;
   children: ReactNode;
 }): ReactElement {
   return (
@@ -52,7 +52,7 @@ function Panel({
         <Text variant="label" heading={2}>
           {title}
         </Text>
-        <Text variant="gloss">{aside}</Text>
+        {aside && <Text variant="gloss">{aside}</Text>}
       </Row>
       {children}
     </>
@@ -91,6 +91,7 @@ function SessionOffer({ course }: { course: Course }): ReactElement {
   if (!isFinished(session)) {
     return (
       <Panel title={title} aside={describeTimeLeft(session)}>
+        <Rule />
         <SoundTable session={session} />
         <Button
           label={`${session.stepsDone > 0 ? 'Continue' : 'Begin'} today’s practice`}
@@ -102,7 +103,7 @@ function SessionOffer({ course }: { course: Course }): ReactElement {
   }
   const tomorrow = planSession(learner, addDays(today, 1));
   return (
-    <Panel title={title} aside="">
+    <Panel title={title}>
       <Entry
         label={`Done for today. Tomorrow: ${namesOf(tomorrow)}`}
         onPress={() => openToday(language)}

@@ -10,7 +10,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label
 
 const STEPS = [
   ['Listen', 'Each word is said for you first.'],
-  ['Say it once', 'Hold the red button and speak in your usual voice. There are no marks along the way.'],
+  ['Say it once', 'Hold the red button and speak in your usual voice. No marks are shown yet.'],
   [
     'See what to work on',
     'Every sound of every word is heard. Your daily practice starts from the weak ones.',
@@ -29,16 +29,7 @@ export function CheckIntro({ language, onBegin }: CheckIntroProps): ReactElement
       back
       head={`${words.length} words · two minutes`}
       title="Sound check"
-      footer={
-        <Stack gap={1}>
-          <Button label={`Begin in ${LANGUAGE_NAMES[language]}`} icon="microphone" onPress={onBegin} />
-          <Button
-            kind="plain"
-            label="Skip to today’s practice"
-            onPress={() => router.replace(`/today/${language}`)}
-          />
-        </Stack>
-      }
+      footer={<Button label={`Begin in ${LANGUAGE_NAMES[language]}`} icon="microphone" onPress={onBegin} />}
     >
       <Segments
         label="Language"
@@ -69,12 +60,19 @@ export function CheckIntro({ language, onBegin }: CheckIntroProps): ReactElement
           </Row>
         ))}
       </Stack>
+      <Button
+        kind="outline"
+        style={styles.skip}
+        label="Skip to today’s practice"
+        onPress={() => router.replace(`/today/${language}`)}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  specimen: { paddingVertical: space(9) },
+  specimen: { paddingVertical: space(7) },
   number: { flexShrink: 0 },
   step: { flex: 1 },
+  skip: { marginTop: space(7) },
 });

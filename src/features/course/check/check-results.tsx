@@ -6,7 +6,7 @@ import { describeConfusion } from '@/features/confusions';
 import { spokenTip } from '@/features/result/result-wording';
 import { openSymbol, SymbolGlyph } from '@/features/symbols';
 import { LANGUAGE_NAMES } from '@/scoring';
-import { announce, Button, EmptyState, Entry, goBack, Ipa, Screen, Section, space, Stack, Text } from '@/ui';
+import { announce, Button, Entry, goBack, Ipa, Screen, Section, space, Stack, Text } from '@/ui';
 
 import type { Check } from '../plan/record';
 import { isFinished } from '../plan/session';
@@ -20,10 +20,11 @@ interface CheckResultsProps {
   onRetake: () => void;
 }
 
-function titleOf(heard: number, weak: number): string {
-  if (heard === 0) return 'Nothing heard';
-  if (weak === 0) return 'All clear';
-  return weak === 1 ? 'One to work on' : `${weak} to work on`;
+function summaryOf(heard: number, weak: number): string {
+  if (heard === 0) return 'Every word was passed over. Check again when you can speak aloud.';
+  if (weak === 0)
+    return `All ${heard} sounds heard were clear. Daily practice will take you through every symbol.`;
+  return `${heard - weak} of ${heard} sounds were clear. Daily practice will start with ${weak === 1 ? 'the other one' : 'the rest'}.`;
 }
 
 export function CheckResults({ course, check, onRetake }: CheckResultsProps): ReactElement {
@@ -35,39 +36,23 @@ export function CheckResults({ course, check, onRetake }: CheckResultsProps): Re
     .filter((finding) => !finding.weak)
     .map(({ symbol }) => symbol)
     .sort((a, b) => a.order - b.order);
-  const title = titleOf(findings.length, weak.length);
-  useEffect(() => announce(`Sound check finished. ${title}.`), [title]);
+  const summary = summaryOf(findings.length, weak.length);
+  useEffect(() => announce(summary), [summary]);
 
   return (
     <Screen
       back
       head={`${LANGUAGE_NAMES[language]} · Sound check`}
-      title={title}
+      title="Your sounds"
       footer={
-        <Stack gap={1}>
-          {session?.day === course.today && isFinished(session) ? (
-            <Button label="Done" onPress={goBack} />
-          ) : (
-            <Button label="Begin today’s practice" onPress={() => router.replace(`/today/${language}`)} />
-          )}
-          <Button kind="plain" label="Check again" onPress={onRetake} />
-        </Stack>
+        session?.day === course.today && isFinished(session) ? (
+          <Button label="Done" onPress={goBack} />
+        ) : (
+          <Button label="Begin today’s practice" onPress={() => router.replace(`/today/${language}`)} />
+        )
       }
     >
-      {findings.length === 0 ? (
-        <EmptyState
-          glyph="ʔ"
-          title="Every word was passed over"
-          message="Check again when you can speak aloud."
-        />
-      ) : (
-        <Text style={styles.paragraph}>
-          {`${clear.length} of the ${findings.length} sounds heard were clear. `}
-          {weak.length > 0
-            ? 'Your daily practice will start with the others.'
-            : 'Your daily practice will take you through every symbol in turn.'}
-        </Text>
-      )}
+      <Text style={styles.paragraph}>{summary}</Text>
       {weak.length > 0 && (
         <Section title="Weak sounds">
           {weak.map((finding) => (
@@ -87,17 +72,18 @@ export function CheckResults({ course, check, onRetake }: CheckResultsProps): Re
           </Ipa>
         </Section>
       )}
+      <Button kind="outline" icon="retry" label="Check again" onPress={onRetake} style={styles.retake} />
     </Screen>
   );
 }
 
 function WeakSound({ finding: { symbol, mistake, misses, times } }: { finding: Finding }): ReactElement {
-  const often = times === 1 ? 'in one word' : `${misses} times of ${times}`;
-  const what = `${mistake ? describeConfusion(mistake.heard) : 'missed'}, ${often}`;
+  const often = times === 1 ? 'once' : misses === times ? 'every time' : `${misses} times in ${times}`;
+  const what = `${mistake ? describeConfusion(mistake.heard) : 'missed'} ${often}`;
   const advice = adviceFor(symbol, mistake);
   return (
     <Entry
-      testID={`weak-${symbol.id}`}
+      testID={`found-${symbol.id}`}
       label={spokenTip(`${symbol.name}: ${what}. ${advice}`, symbol.languageCode)}
       onPress={() => openSymbol(symbol.id)}
       leading={<SymbolGlyph symbol={symbol} variant="tile" tone="rubric" />}
@@ -115,4 +101,4 @@ function WeakSound({ finding: { symbol, mistake, misses, times } }: { finding: F
   );
 }
 
-const styles = StyleSheet.create({ paragraph: { marginTop: space(3) } });
+const styles = StyleSheet.create({ paragraph: { marginTop: space(3) }, retake: { marginTop: space(7) } });

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { catalogueOf, exampleById, type PhoneticSymbol, symbolById } from '@/catalogue';
 import { LANGUAGE_CODES, type LanguageCode } from '@/scoring';
-import { newDevice, practise } from '@/storage/testing/fixtures';
+import { newDevice, practise } from '@/storage/testing/helpers';
 
 import { symbolJudgedBy } from './evidence';
 import type { Session } from './record';

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { openSymbol, SymbolGlyph } from '@/features/symbols';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { addDays, daysBetween } from '@/storage';
-import { announce, Button, Entry, goBack, ScoreBadge, Screen, Section, Text } from '@/ui';
+import { announce, Button, Entry, goBack, Rule, ScoreBadge, Screen, Section, space, Text } from '@/ui';
 
 import type { Session } from '../plan/record';
 import { planSession } from '../plan/session';
@@ -21,18 +22,21 @@ interface SessionSummaryProps {
 /** The end of the day's practice: how each sound went, when it returns, and what tomorrow holds. */
 export function SessionSummary({ course, session }: SessionSummaryProps): ReactElement {
   const { learner, today } = course;
+  const name = LANGUAGE_NAMES[learner.language];
   const standings = standingsOf(learner);
   const practised = standings.filter(({ lastDay }) => lastDay !== null).length;
-  const reach = `${practised} of ${standings.length} symbols practised`;
+  const reach = `You have now practised ${practised} of the ${standings.length} ${name} symbols.`;
   useEffect(() => announce('Done for today.'), []);
 
   return (
     <Screen
       back
-      head={`${LANGUAGE_NAMES[learner.language]} · Today’s practice`}
+      head={`${name} · Today’s practice`}
       title="Done for today"
       footer={<Button label="Done" onPress={goBack} />}
     >
+      <Text style={styles.reach}>{reach}</Text>
+      <Rule />
       {session.items.map(({ symbolId }) => (
         <SoundResult
           key={symbolId}
@@ -41,7 +45,7 @@ export function SessionSummary({ course, session }: SessionSummaryProps): ReactE
           session={session}
         />
       ))}
-      <Section title="Your week" action={<Text variant="gloss">{reach}</Text>}>
+      <Section title="Your week">
         <WeekStrip days={learner.stats.days} today={today} />
       </Section>
       <Section title="Tomorrow">
@@ -75,3 +79,5 @@ function SoundResult({
     />
   );
 }
+
+const styles = StyleSheet.create({ reach: { paddingVertical: space(3) } });

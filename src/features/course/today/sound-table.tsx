@@ -43,8 +43,7 @@ const makeStyles = (colours: Colours) =>
     table: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1 },
     cell: {
       flexGrow: 1,
-      flexBasis: 0,
-      minWidth: 56,
+      paddingHorizontal: space(0.5),
       alignItems: 'center',
       paddingTop: space(1),
       paddingBottom: space(2),

@@ -53,7 +53,7 @@ interface WordStepProps extends StepProps {
 }
 
 function WordStep({ symbol, head, marks, onNext, example, nextLabel }: WordStepProps): ReactElement {
-  useWordOnArrival(example.word);
+  useWordOnArrival(example.word, example.focus);
   return (
     <PracticePanel
       target={example}
