@@ -82,6 +82,17 @@ export class Microphone {
     await this.page.mouse.up();
   }
 
+  /** Sets what the browser has on record for this site. */
+  async setPermission(setting: 'granted' | 'denied' | 'prompt') {
+    const session = await this.page.context().newCDPSession(this.page);
+    const { targetInfo } = await session.send('Target.getTargetInfo');
+    await session.send('Browser.setPermission', {
+      permission: { name: 'microphone' },
+      setting,
+      browserContextId: targetInfo.browserContextId,
+    });
+  }
+
   timesOpened = (): Promise<number> => this.page.evaluate(() => window.microphoneTracks.length);
 
   async expectClosed() {

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { serveWebApp, type WebServer } from '../../tools/web/server';
+import { App } from './app';
 import { installMicrophoneWatcher, Microphone } from './microphone';
 import { ALL_VOICES, installSpeechStandIn, Speech, type StandInVoice } from './speech';
 
@@ -21,6 +22,7 @@ interface TestFixtures {
   voices: { installed: StandInVoice[] };
   speech: Speech;
   microphone: Microphone;
+  app: App;
   /** Page errors and foreign requests. Any left here fail the test; one that expects some takes them out. */
   faults: string[];
 }
@@ -73,6 +75,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await microphone.load(new Float32Array());
     await provide(microphone);
   },
+  app: ({ page, microphone }, provide) => provide(new App(page, microphone)),
 
   faults: [
     async ({ context, baseURL }, provide) => {

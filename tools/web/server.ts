@@ -27,6 +27,7 @@ export async function serveWebApp(folder: string, port: number = DEFAULT_PORT): 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     async close() {
+      if (!server.listening) return;
       server.close().closeAllConnections();
       await once(server, 'close');
     },

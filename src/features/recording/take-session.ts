@@ -79,13 +79,17 @@ export class TakeSession {
   private receive(analyser: Analyser, samples: Float32Array, sampleRateHz: number): void {
     if (this.failure) return;
     if (this.phase !== 'finishing') this.after(STALL_MS, () => this.fail('interrupted'));
+    if (this.phase !== 'starting') return this.record(analyser, samples, sampleRateHz);
 
-    if (this.phase === 'starting') {
-      this.wakingMs += (1000 * samples.length) / sampleRateHz;
-      if (this.end.isSet || (this.wakingMs < WAKING_MS && samples.every((sample) => sample === 0))) return;
-      this.enter('listening');
-    }
+    this.wakingMs += (1000 * samples.length) / sampleRateHz;
+    // The zeros are dropped, or they would pass for a pause before a word that had already begun.
+    const firstSound = samples.findIndex((sample) => sample !== 0);
+    if (this.end.isSet || (firstSound < 0 && this.wakingMs < WAKING_MS)) return;
+    this.enter('listening');
+    this.record(analyser, samples.subarray(Math.max(0, firstSound)), sampleRateHz);
+  }
 
+  private record(analyser: Analyser, samples: Float32Array, sampleRateHz: number): void {
     const room = Math.round(((MAX_TAKE_MS - this.recordedMs) * sampleRateHz) / 1000);
     const kept = samples.subarray(0, Math.max(0, room));
     this.recordedMs += (1000 * kept.length) / sampleRateHz;
