@@ -21,7 +21,7 @@ export * from './swipe-row';
 export * from './switch';
 export { Text } from './text';
 export * from './theme';
-export * from './toast';
+
 export { dismissToast, showToast } from './toast-queue';
 export * from './tokens';
 export * from './touchable';

@@ -9,7 +9,8 @@ import { IconButton } from './button';
 import { Column, Row, Rule } from './layout';
 import { Text } from './text';
 import { useStyles } from './theme';
-import { type Colours, space, TOUCH_TARGET, TYPE } from './tokens';
+import { ToastHost } from './toast';
+import { type Colours, space, TOUCH_TARGET } from './tokens';
 
 export const APP_NAME = 'Phonetic Trainer';
 
@@ -52,7 +53,7 @@ export function Screen({
   const styles = useStyles(makeStyles);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
-  // Once the title has scrolled away, the running head takes its place.
+  // Once the title is scrolling away, the running head takes its place.
   const [pastTitle, setPastTitle] = useState(false);
   useEffect(() => {
     if (focused) setPageTitle(`${pageTitle} – ${APP_NAME}`);
@@ -93,20 +94,26 @@ export function Screen({
           <Rule heavy />
         )}
       </Column>
-      {scroll ? (
-        <ScrollView
-          key={pageKey}
-          scrollEventThrottle={100}
-          onScroll={(event) => setPastTitle(event.nativeEvent.contentOffset.y > TYPE.title.line)}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={[styles.grow, { paddingBottom: space(6) + (footer ? 0 : bottomInset) }]}
-        >
-          {page}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{page}</View>
-      )}
+      <View style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            key={pageKey}
+            // A page with no control on it must still scroll by keyboard.
+            tabIndex={0}
+            style={styles.scroller}
+            scrollEventThrottle={100}
+            onScroll={(event) => setPastTitle(event.nativeEvent.contentOffset.y > space(4))}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={[styles.grow, { paddingBottom: space(6) + (footer ? 0 : bottomInset) }]}
+          >
+            {page}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{page}</View>
+        )}
+        {focused && <ToastHost lift={footer ? 0 : bottomInset} />}
+      </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: space(3) + bottomInset }]}>
           <Column>{footer}</Column>
@@ -121,6 +128,7 @@ const makeStyles = (colours: Colours) =>
     screen: { flex: 1, backgroundColor: colours.paper },
     fill: { flex: 1 },
     grow: { flexGrow: 1 },
+    scroller: { outlineOffset: -2 },
     unseen: { opacity: 0 },
     runningHead: { minHeight: TOUCH_TARGET + space(2), paddingTop: space(1) },
     // The icons' ink, not their touch targets, lines up with the margins.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { IconButton } from './button';
@@ -18,9 +18,10 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles(makeStyles);
   const colours = useTheme();
+  const [focused, setFocused] = useState(false);
   return (
-    <Row gap={2} style={styles.field}>
-      <Icon name="search" tone="faded" />
+    <Row gap={2} style={[styles.field, focused && styles.focused]}>
+      <Icon name="search" tone={focused ? 'ink' : 'faded'} />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -29,6 +30,8 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         selectionColor={colours.rubric}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
@@ -42,6 +45,16 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
 
 const makeStyles = (colours: Colours) =>
   StyleSheet.create({
-    field: { paddingVertical: space(1), borderBottomWidth: 1, borderColor: colours.ink },
-    input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: space(1), color: colours.ink },
+    field: { padding: space(1), paddingLeft: space(2), borderBottomWidth: 1, borderColor: colours.faded },
+    // In place of the browser's ring, which would box in the text alone.
+    focused: { backgroundColor: colours.wash, borderColor: colours.ink },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 48,
+      paddingHorizontal: space(1),
+      color: colours.ink,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
   });

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFontScale } from '@/device/presentation';
 
 import { Text } from './text';
 import { useStyles } from './theme';
-import { type Colours, space } from './tokens';
+import { type Colours, PAGE_MARGIN, space, TOUCH_TARGET } from './tokens';
 import { Touchable } from './touchable';
+
+/** The mean width of a tracked capital, with a little air. */
+const CAPITAL_WIDTH = 10.4;
 
 interface SegmentsProps<Value> {
   label: string;
@@ -21,6 +26,13 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles(makeStyles);
+  const scale = useFontScale();
+  const needed = options.reduce(
+    (sum, option) => sum + Math.max(TOUCH_TARGET, option.label.length * CAPITAL_WIDTH * scale),
+    0,
+  );
+  // Lower case keeps the row on one line of a narrow phone.
+  const tight = needed > useWindowDimensions().width - 2 * PAGE_MARGIN;
   return (
     <View role="tablist" aria-label={label} style={styles.list}>
       {options.map((option) => (
@@ -32,7 +44,11 @@ export function Segments<Value extends string>({
           onPress={() => onChange(option.value)}
           style={[styles.segment, option.value === value && styles.selected]}
         >
-          <Text variant="label" tone={option.value === value ? 'rubric' : 'faded'} style={styles.word}>
+          <Text
+            variant="label"
+            tone={option.value === value ? 'rubric' : 'faded'}
+            style={tight ? styles.tightWord : styles.word}
+          >
             {option.label}
           </Text>
         </Touchable>
@@ -48,11 +64,12 @@ const makeStyles = (colours: Colours) =>
       flexGrow: 1,
       alignItems: 'center',
       minHeight: 48,
-      paddingHorizontal: space(1),
+      paddingHorizontal: space(0.5),
       marginBottom: -1,
       borderBottomWidth: 2,
       borderColor: 'transparent',
     },
     selected: { borderColor: colours.rubric },
+    tightWord: { letterSpacing: 0, textTransform: 'none' },
     word: { letterSpacing: 0.6 },
   });

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
@@ -31,7 +31,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { top, bottom } = useSafeAreaInsets();
   const height = Math.min(MAX_HEIGHT, useWindowDimensions().height - top - GAP_ABOVE);
   const reducedMotion = useReducedMotion();
-  const [footerHeight, setFooterHeight] = useState(0);
+
   return (
     <Modal
       transparent
@@ -71,18 +71,17 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </Row>
             </Column>
-            <ScrollView contentContainerStyle={styles.content}>
-              <Column>{children}</Column>
-            </ScrollView>
-            <View
-              style={[styles.footer, { paddingBottom: bottom + space(3) }]}
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            >
+            <View style={styles.page}>
+              <ScrollView contentContainerStyle={styles.content}>
+                <Column>{children}</Column>
+              </ScrollView>
+              <ToastHost />
+            </View>
+            <View style={[styles.footer, { paddingBottom: bottom + space(3) }]}>
               <Column>{footer}</Column>
             </View>
           </View>
         </BottomSheet>
-        <ToastHost lift={footerHeight - bottom + space(2)} />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -127,6 +126,7 @@ const makeStyles = (colours: Colours) =>
     grip: { width: 36, height: 3, backgroundColor: colours.rule },
     sheet: { flex: 1, backgroundColor: colours.sheet },
     headerRow: { marginRight: -space(3) },
+    page: { flex: 1 },
     content: { paddingBottom: space(6) },
     footer: { paddingTop: space(1), borderTopWidth: 1, borderColor: colours.rule },
   });

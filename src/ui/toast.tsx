@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useId, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceOnPhone } from '@/device/presentation';
 
@@ -12,13 +11,10 @@ import { addToastHost, dismissToast, subscribeToToasts, takeToastAction, toastFo
 import { type Colours, CORNER, space } from './tokens';
 import { Touchable } from './touchable';
 
-/** Clears a tab bar or a footer. */
-const LIFT = 84;
-
-/** Draws the current toast. One lies above every screen, and a sheet that would cover it brings its own. */
-export function ToastHost({ lift = LIFT }: { lift?: number }): ReactElement {
+/** Draws the current toast. Each screen and sheet has one at the foot of its page, clear of its buttons. */
+export function ToastHost({ lift = 0 }: { lift?: number }): ReactElement {
   const styles = useStyles(makeStyles);
-  const { bottom } = useSafeAreaInsets();
+
   const host = useId();
   useEffect(() => addToastHost(host), [host]);
   const toast = useSyncExternalStore(subscribeToToasts, () => toastFor(host));
@@ -28,7 +24,7 @@ export function ToastHost({ lift = LIFT }: { lift?: number }): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + lift }]}>
+    <View role="status" style={[styles.host, { bottom: lift + space(3) }]}>
       {toast && (
         <Column>
           <View style={styles.toast}>

@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useVoices, VOICE_GUIDANCE } from '@/device';
-import type { LanguageCode } from '@/scoring';
-import { Notice } from '@/ui';
+import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
+import { Button, Dialog, Row, Text } from '@/ui';
 
 import { showMissingVoiceToast } from './use-speech';
 
@@ -12,10 +12,27 @@ const toasted = new Set<LanguageCode>();
 /** Says why the play buttons are disabled, where they are. */
 export function MissingVoiceNotice({ language }: { language: LanguageCode }): ReactElement | null {
   const missing = useVoices(language).status === 'missing';
+  const [explaining, setExplaining] = useState(false);
   useEffect(() => {
     if (!missing || toasted.has(language)) return;
     toasted.add(language);
     showMissingVoiceToast(language);
   }, [missing, language]);
-  return missing ? <Notice title="No offline voice installed" message={VOICE_GUIDANCE} /> : null;
+  if (!missing) return null;
+  return (
+    <Row justify="space-between" wrap>
+      <Text variant="gloss" tone="rubric">
+        No offline voice installed
+      </Text>
+      <Button kind="plain" label="How to add one" onPress={() => setExplaining(true)} />
+      <Dialog
+        visible={explaining}
+        title={`Adding a voice for ${LANGUAGE_NAMES[language]}`}
+        message={VOICE_GUIDANCE}
+        actions={[]}
+        cancelLabel="Close"
+        onCancel={() => setExplaining(false)}
+      />
+    </Row>
+  );
 }

@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { catalogueOf } from '@/catalogue';
 import { playSamples, stopPlayback } from '@/device';
 
 import type { Speech } from '@/features/playback';
 import { SaveWarning } from '@/features/settings/storage-notice';
 import { NativeSpeakerIcon } from '@/features/voices';
-import { PASS_SCORE } from '@/scoring';
+import { adviceForPhone, PASS_SCORE } from '@/scoring';
 import { useSettings } from '@/storage';
 import { announce, Button, LARGE_TEXT, Row, Sheet, space, Stack, Text, useFontScale } from '@/ui';
 
@@ -65,6 +66,8 @@ export function ResultSheet({
     leave();
   };
 
+  const advice =
+    selected === null ? null : adviceForPhone(assessment, selected, catalogueOf(word.languageCode).tips);
   const passed = assessment.total >= PASS_SCORE;
   const corrected = assessment.phones[selected ?? firstSubstitution(assessment) ?? -1];
   const playback = (
@@ -118,16 +121,20 @@ export function ResultSheet({
       {/* With large text, the footer keeps only what must be one touch away. */}
       {largeText && playback}
       <PhoneRow outcome={outcome} selected={selected} onSelect={select} />
-      {selected === null ? (
+      {selected === null || advice === null ? (
         <Text variant="gloss" align="center">
           {keepRecordings
             ? 'Tap a sound for its advice, and to hear how you said it.'
             : 'Tap a sound for its advice.'}
         </Text>
       ) : (
-        <PhoneAdvice outcome={outcome} index={selected} />
+        <PhoneAdvice outcome={outcome} index={selected} text={advice.text} />
       )}
-      <TipList tips={tips} language={word.languageCode} ratedWhole={focus?.feature === 'word'} />
+      <TipList
+        tips={tips.filter(({ text }) => text !== advice?.text)}
+        language={word.languageCode}
+        ratedWhole={focus?.feature === 'word'}
+      />
       {corrected?.heard !== undefined && (
         <Remedy
           language={word.languageCode}

@@ -10,7 +10,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { StorageNotice } from '@/features/settings/storage-notice';
 import { useStorageStart } from '@/storage';
-import { ToastHost, useTheme } from '@/ui';
+import { useTheme } from '@/ui';
 
 import { FONT_FILES } from './fonts';
 
@@ -45,7 +45,6 @@ export function RootLayout(): ReactElement | null {
         }}
       />
       <StorageNotice />
-      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -12,6 +12,7 @@ import {
   space,
   Text,
   Touchable,
+  TYPE,
   useFontScale,
   useStyles,
 } from '@/ui';
@@ -21,6 +22,7 @@ import { SymbolGlyph } from './symbol-glyph';
 
 const MIN_TILE_WIDTH = 80;
 const MAX_COLUMNS = 6;
+const KANA_SHOWN = 4;
 
 export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactElement {
   const styles = useStyles(makeStyles);
@@ -57,7 +59,7 @@ function SymbolTile({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
   const styles = useStyles(makeStyles);
   const best = useSymbolStats(symbol.id)?.bestScore ?? null;
   const favourite = useIsFavourite(symbol.id);
-  const { word } = symbol.examples[0];
+  const key = symbol.kana?.slice(0, KANA_SHOWN).join('') ?? symbol.examples[0].word.text;
   const standing = best === null ? 'not practised' : `best score ${best}`;
   return (
     <Touchable
@@ -66,9 +68,11 @@ function SymbolTile({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
       onPress={() => openSymbol(symbol.id)}
       style={styles.tile}
     >
-      <SymbolGlyph symbol={symbol} variant="tile" />
-      <Text variant="gloss" align="center" numberOfLines={1}>
-        {word.text}
+      <View style={styles.glyph}>
+        <SymbolGlyph symbol={symbol} variant="tile" />
+      </View>
+      <Text variant="gloss" align="center" numberOfLines={1} style={styles.key}>
+        {key}
       </Text>
       <ScoreBadge score={best} variant="label" />
       {favourite && (
@@ -87,5 +91,7 @@ const makeStyles = (colours: Colours) =>
     top: { borderTopWidth: 1 },
     left: { borderLeftWidth: 1 },
     tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space(1), paddingVertical: space(1.5) },
+    glyph: { flexGrow: 1, minHeight: TYPE.tile.line, justifyContent: 'center' },
+    key: { alignSelf: 'stretch' },
     star: { position: 'absolute', top: space(1.5), right: space(1.5) },
   });

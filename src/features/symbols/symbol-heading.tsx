@@ -55,4 +55,4 @@ function Fact({ term, children }: { term: string; children: ReactNode }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ top: { paddingTop: space(1) } });
+const styles = StyleSheet.create({ top: { paddingBottom: space(1) } });
