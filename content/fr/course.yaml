@@ -43,7 +43,7 @@ order:
     ah,
     ng,
   ]
-soundCheck: [rue, joue, sac, mere, nuit, bol, pain, temps, monde, feuille, cheveux, oiseau, gagner]
+soundCheck: [jus, roue, sac, mere, nuit, bol, pain, temps, monde, feuille, cheveux, oiseau, gagner]
 mistakes:
   - {
       asked: '*',

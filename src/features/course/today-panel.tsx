@@ -13,7 +13,7 @@ import { type Course, isNewcomer, useCourse, useTodaysSession } from './use-cour
 import { describeTimeLeft, glyphsOf, namesOf } from './wording';
 
 /** Kept free while the course loads, so that the languages below do not jump. */
-const USUAL_HEIGHT = 186;
+const USUAL_HEIGHT = 192;
 
 /** The head of Learn: the sound check for a newcomer, then each day's practice in the language last used. */
 export function TodayPanel(): ReactElement {
@@ -54,6 +54,7 @@ function Panel({
         </Text>
         {aside && <Text variant="gloss">{aside}</Text>}
       </Row>
+      <Rule />
       {children}
     </>
   );
@@ -68,7 +69,7 @@ function CheckOffer({
 }): ReactElement {
   return (
     <Panel title={language ? `Start here · ${LANGUAGE_NAMES[language]}` : 'Start here'} aside="2 minutes">
-      <Stack gap={1}>
+      <Stack gap={1} style={styles.spaced}>
         <Text variant="heading">Find your weak sounds</Text>
         <Text variant="small" tone="faded">
           Say a dozen words. Each day’s practice is then built around what you need.
@@ -77,7 +78,7 @@ function CheckOffer({
       <Button
         label={underWay ? 'Continue the sound check' : 'Take the sound check'}
         onPress={() => openCheck(language ?? 'en')}
-        style={styles.action}
+        style={styles.spaced}
       />
     </Panel>
   );
@@ -91,12 +92,11 @@ function SessionOffer({ course }: { course: Course }): ReactElement {
   if (!isFinished(session)) {
     return (
       <Panel title={title} aside={describeTimeLeft(session)}>
-        <Rule />
         <SoundTable session={session} />
         <Button
           label={`${session.stepsDone > 0 ? 'Continue' : 'Begin'} today’s practice`}
           onPress={() => openToday(language)}
-          style={styles.action}
+          style={styles.spaced}
         />
       </Panel>
     );
@@ -111,7 +111,9 @@ function SessionOffer({ course }: { course: Course }): ReactElement {
         detail={
           <Text variant="gloss">
             {'Tomorrow\u2002'}
-            <Ipa spoken={namesOf(tomorrow)}>{glyphsOf(tomorrow)}</Ipa>
+            <Ipa variant="entry" spoken={namesOf(tomorrow)}>
+              {glyphsOf(tomorrow)}
+            </Ipa>
           </Text>
         }
         chevron
@@ -124,5 +126,5 @@ function SessionOffer({ course }: { course: Course }): ReactElement {
 const styles = StyleSheet.create({
   panel: { minHeight: USUAL_HEIGHT },
   heading: { columnGap: space(2), paddingTop: space(4), paddingBottom: space(2) },
-  action: { marginTop: space(3) },
+  spaced: { marginTop: space(3) },
 });

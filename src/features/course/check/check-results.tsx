@@ -24,7 +24,7 @@ function summaryOf(heard: number, weak: number): string {
   if (heard === 0) return 'Every word was passed over. Check again when you can speak aloud.';
   if (weak === 0)
     return `All ${heard} sounds heard were clear. Daily practice will take you through every symbol.`;
-  return `${heard - weak} of ${heard} sounds were clear. Daily practice will start with ${weak === 1 ? 'the other one' : 'the rest'}.`;
+  return `${heard - weak} of ${heard} sounds were clear. Daily practice will start with ${weak === 1 ? 'the weak one' : 'the weak ones'}.`;
 }
 
 export function CheckResults({ course, check, onRetake }: CheckResultsProps): ReactElement {

@@ -28,10 +28,10 @@ export function CheckWord({ language, answers, onAnswer }: CheckWordProps): Reac
 
   const skip = (): void => onAnswer(skipOf(word));
   const judge = ({ assessment }: Outcome): void => {
-    // Another word says nothing of these sounds. It earns one more try, and is then passed over.
-    if (!assessment.faults.some(({ kind }) => kind === 'other-word')) onAnswer(answerOf(word, assessment));
-    else if (misheardId === word.id) skip();
-    else setMisheardId(word.id);
+    // What sounds like another word earns one more try. Twice running, it is how the learner says this one.
+    const misheard = assessment.faults.some(({ kind }) => kind === 'other-word');
+    if (misheard && misheardId !== word.id) setMisheardId(word.id);
+    else onAnswer(answerOf(word, assessment));
   };
 
   return (
@@ -41,7 +41,7 @@ export function CheckWord({ language, answers, onAnswer }: CheckWordProps): Reac
       above={<StepMarks label={`Word ${place}`} count={words.length} done={index} />}
       below={
         misheardId === word.id ? (
-          <Notice urgent message="That sounded like another word. Listen, then say it once more." />
+          <Notice urgent message="That was hard to make out. Listen, then say it once more." />
         ) : (
           index >= catalogueOf(language).soundCheck.length && (
             <Text variant="gloss" align="center">

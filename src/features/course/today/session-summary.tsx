@@ -25,7 +25,7 @@ export function SessionSummary({ course, session }: SessionSummaryProps): ReactE
   const name = LANGUAGE_NAMES[learner.language];
   const standings = standingsOf(learner);
   const practised = standings.filter(({ lastDay }) => lastDay !== null).length;
-  const reach = `You have now practised ${practised} of the ${standings.length} ${name} symbols.`;
+  const reach = `${practised} of ${standings.length} ${name} symbols practised so far.`;
   useEffect(() => announce('Done for today.'), []);
 
   return (
