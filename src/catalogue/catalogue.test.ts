@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { LANGUAGE_CODES, phonesOf } from '@/scoring';
+import { adviceForPhone, LANGUAGE_CODES, phonesOf } from '@/scoring';
 
 import {
   catalogueOf,
@@ -89,6 +89,11 @@ it('finds the drill for a confusion in either direction', () => {
   expect(contrastForPhones('ɪ', 'i', 'en').id).toBe('en.ih-ee');
   expect(contrastForPhones('i', 'ɪ', 'en').id).toBe('en.ih-ee');
   expect(contrastForPhones('ɪ', 'ʒ', 'en')).toBeUndefined();
+});
+
+it('advises on a dropped ɹ with the tip of ɹ itself, not that of ɑɹ', () => {
+  const assessment = { phones: [{ ipa: 'ɹ', score: 5, heard: '' }], faults: [{ kind: 'sound', index: 0 }] };
+  expect(adviceForPhone(assessment, 0, catalogueOf('en').tips).id).toMatch(/^en\.r\./);
 });
 
 it('prompts for an example with its focus, and for a word without', () => {

@@ -9,7 +9,7 @@ import { minimalPairProblem } from './minimal-pairs';
 import { formsOf, isMark } from './occurrences';
 import { type Entry, Problems } from './problems';
 import type { ContrastSource, Glyphs, LanguageSource, SymbolSource } from './schema';
-import { packMistake, packOwnTips, singlePhonesOf } from './tips';
+import { packMistake, packOwnTips } from './tips';
 import type { WordList } from './word-list';
 import { checkProsody, glossProblems, packWord, readPhones } from './words';
 
@@ -97,14 +97,13 @@ function packSymbol(context: Context, symbol: SymbolSource): PackedSymbol {
 
 function packTips({ language, source, problems }: Context): PackedTip[] {
   const ofSymbols = source.symbols.flatMap((symbol) => {
-    const owner = { language, symbolId: `${language}.${symbol.key}`, ownPhones: singlePhonesOf(symbol) };
     const ofMistakes = symbol.mistakes.flatMap((mistake) =>
-      problems.keep(['symbols', `${symbol.key}.mistakes`], packMistake(mistake, owner)),
+      problems.keep(['symbols', `${symbol.key}.mistakes`], packMistake(mistake, language, symbol)),
     );
-    return [...packOwnTips(symbol, owner.symbolId), ...ofMistakes.flat()];
+    return [...packOwnTips(symbol, `${language}.${symbol.key}`), ...ofMistakes.flat()];
   });
   const ofLanguage = source.course.mistakes.flatMap((mistake) =>
-    problems.keep(['course', 'mistakes'], packMistake(mistake, { language, symbolId: null, ownPhones: [] })),
+    problems.keep(['course', 'mistakes'], packMistake(mistake, language)),
   );
   return [...ofSymbols, ...ofLanguage.flat()];
 }

@@ -1,8 +1,13 @@
 import { expect, it } from 'vitest';
 
 import { catalogueOf, wordById } from '@/catalogue';
+import { LANGUAGE_CODES } from '@/scoring';
 
-import { referenceProblems } from './references';
+import { referenceProblems, shippedReferenceProblems } from './references';
+
+it.each(LANGUAGE_CODES)('ships references that match the %s catalogue', (language) => {
+  expect(shippedReferenceProblems(language)).toEqual([]);
+});
 
 const problemsWith = (changes) =>
   referenceProblems('en', catalogueOf('en'), {

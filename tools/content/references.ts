@@ -1,17 +1,16 @@
-import type { LanguageCatalogue } from '@/catalogue';
-import type { LanguageCode } from '@/scoring';
+import { Result } from 'neverthrow';
+
+import { catalogueOf, type LanguageCatalogue } from '@/catalogue';
+import type { LanguageCode, ReferenceBank } from '@/scoring';
+
+import { ScoringAssets } from '../score/assets';
 
 const LEAST_PERCENT_WITH_REFERENCE = 90;
-
-/** The part of a reference bank that says what each recording was aligned with. */
-interface AlignedPhones {
-  phonesOf(wordId: string): string[] | undefined;
-}
 
 export function referenceProblems(
   language: LanguageCode,
   { words, symbols }: Pick<LanguageCatalogue, 'words' | 'symbols'>,
-  bank: AlignedPhones,
+  bank: Pick<ReferenceBank, 'phonesOf'>,
 ): string[] {
   const problems = words.flatMap(({ id, phones }) => {
     const aligned = bank.phonesOf(id)?.join(' ');
@@ -30,4 +29,17 @@ export function referenceProblems(
     );
   }
   return problems;
+}
+
+const readShippedBank = Result.fromThrowable(
+  (language: LanguageCode) => new ScoringAssets().bank(language),
+  (error) => (error as Error).message,
+);
+
+/** Holds the generated catalogue against the references that the app ships. */
+export function shippedReferenceProblems(language: LanguageCode): string[] {
+  return readShippedBank(language).match(
+    (bank) => referenceProblems(language, catalogueOf(language), bank),
+    (message) => [message],
+  );
 }

@@ -16,7 +16,7 @@ function asciiName(phone: string): string {
 }
 
 /** The symbol's forms that are single phones, and not sequences or marks. */
-export function singlePhonesOf(symbol: SymbolSource): string[] {
+function singlePhonesOf(symbol: SymbolSource): string[] {
   return formsOf(symbol).filter((form) => ALL_PHONES.has(form));
 }
 
@@ -31,12 +31,19 @@ export function packOwnTips(symbol: SymbolSource, symbolId: string): PackedTip[]
   }));
 }
 
-/** A mistake that names no `asked` phone gives a rule for each of `ownPhones`, or for any phone. */
+/**
+ * A mistake that names no `asked` phone gives a rule for each of its symbol's, or for any phone.
+ * Without a symbol, it belongs to the whole language.
+ */
 export function packMistake(
   { asked, heard, added, tip }: MistakeSource,
-  owner: { language: LanguageCode; symbolId: string | null; ownPhones: string[] },
+  language: LanguageCode,
+  symbol?: SymbolSource,
 ): Result<PackedTip[], string> {
-  const { language, symbolId, ownPhones } = owner;
+  const symbolId = symbol ? `${language}.${symbol.key}` : null;
+  const ownPhones = symbol ? singlePhonesOf(symbol) : [];
+  // The scorer prefers the rule of the symbol with the fewest phones: that of ɹ to that of ɑɹ.
+  const phones = symbol && formsOf(symbol).flatMap((form) => form.split(' '));
   if (asked && asked !== ANY_PHONE && !phonesOf(language).includes(asked)) {
     return err(`asked "${asked}" is not in the inventory`);
   }
@@ -52,6 +59,7 @@ export function packMistake(
       component: 'sound',
       text: tip,
       mistake: { asked: phone, heard, added },
+      ...(phones && phones.length > 1 && { phones }),
     })),
   );
 }
