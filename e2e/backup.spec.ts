@@ -15,9 +15,9 @@ const FORMAT_1_BACKUP = 'src/storage/fixtures/format-1/backup.jsonl';
 
 const history = () => [attemptOf({ total: 80 }), attemptOf({ example: 'ja.k.kasa', text: '傘', total: 55 })];
 
-async function download(page: Page, ...buttons: string[]) {
+async function download(page: Page, button: string) {
   const started = page.waitForEvent('download');
-  for (const name of buttons) await page.getByRole('button', { name }).click();
+  await page.getByRole('button', { name: button }).click();
   const file = await started;
   return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
@@ -29,7 +29,7 @@ test('a backup carries everything to another browser, and a second import change
 }) => {
   await startWith(page, history(), { favourites: ['en.ih'], audioMs: 500 });
   await page.getByRole('slider', { name: 'Speech rate' }).press('Home');
-  const backup = await download(page, 'Export a backup', 'With recordings');
+  const backup = await download(page, 'Export a backup');
   expect(backup.name).toMatch(/^phonetic-trainer-backup-\d{4}-\d\d-\d\d\.jsonl$/);
 
   const newPhone = await browser.newPage({ baseURL });
@@ -49,7 +49,8 @@ test('a backup carries everything to another browser, and a second import change
 
 test('recordings can be left out', async ({ page }) => {
   await startWith(page, history(), { audioMs: 500 });
-  const { bytes } = await download(page, 'Export a backup', 'Without recordings');
+  await page.getByRole('switch', { name: 'Include recordings' }).click();
+  const { bytes } = await download(page, 'Export a backup');
   expect(bytes.toString()).toContain('"wordText":"傘"');
   expect(bytes.toString()).not.toContain('wavBase64');
 });

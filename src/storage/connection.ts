@@ -36,7 +36,6 @@ export class Connection {
   readonly preferences: PreferencePersister;
   private database: Database | null = null;
   private loaded = false;
-  private running = 0;
   private persistence: Promise<unknown> | undefined;
 
   constructor(
@@ -49,10 +48,6 @@ export class Connection {
       // Changes that arrive before the reload begins need no reload of their own.
       if (this.loaded) void this.reload();
     });
-  }
-
-  get isIdle(): boolean {
-    return this.running === 0;
   }
 
   /** For when there is first something to lose, since some browsers put the question to the learner. */
@@ -90,7 +85,6 @@ export class Connection {
   }
 
   private exclusively<T>(work: () => Promise<T>): StorageResult<T> {
-    this.running++;
     const guarded = async (): Promise<T> => {
       try {
         return await work();
@@ -100,8 +94,7 @@ export class Connection {
         throw error;
       }
     };
-    const finished = this.host.exclusively(guarded).finally(() => this.running--);
-    return ResultAsync.fromPromise(finished, toFailure).orTee(({ kind }) => {
+    return ResultAsync.fromPromise(this.host.exclusively(guarded), toFailure).orTee(({ kind }) => {
       if (kind === 'damaged') this.store.setValue(NOTICE.damaged, true);
     });
   }

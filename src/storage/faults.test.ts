@@ -160,10 +160,10 @@ describe('with storage full', () => {
     expect(summaryOf(storage).attempts).toBe(8 - unsaved.length);
 
     await vi.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
-    expect(storage.isSettled()).toBe(false);
+    expect(noticeIn(storage)?.problem).toBe('not-saved');
     device.setDatabaseFull(false);
     await vi.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
-    expect(storage.isSettled()).toBe(true);
+    expect(noticeIn(storage)?.problem).toBe('audio-not-saved');
     expect(await historyOf(await device.relaunch())).toHaveLength(8);
     expectFilesToMatchLinks(device);
   });

@@ -10,9 +10,11 @@ export class Outbox {
   private readonly attempts = new Set<Attempt>();
   private timer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly connection: Connection) {}
+  constructor(private readonly connection: Connection) {
+    connection.host.guardClosing?.(() => connection.store.hasValue(NOTICE.saveFailure));
+  }
 
-  get isEmpty(): boolean {
+  private get isEmpty(): boolean {
     return this.attempts.size === 0 && !this.connection.preferences.hasUnsaved;
   }
 

@@ -65,9 +65,6 @@ export class PracticeStorage {
     return this.connection.close().andTee(() => this.outbox.stopRetrying());
   }
 
-  /** False while closing the app would lose something. */
-  isSettled = (): boolean => this.connection.isIdle && this.outbox.isEmpty;
-
   settings = (): Settings => settingsOf(this.store.getTable(SETTING));
 
   updateSettings(changes: Partial<Settings>): void {

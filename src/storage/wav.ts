@@ -1,4 +1,4 @@
-import { SAMPLE_RATE_HZ } from '@/scoring/signal/mel-spectrum';
+import { SAMPLE_RATE_HZ } from '@/scoring';
 
 const HEADER_BYTES = 44;
 const FULL_SCALE = 32767;

@@ -13,7 +13,8 @@ const CAPITAL_WIDTH = 10.4;
 
 interface SegmentsProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** `short` is shown in place of the label, which is still what is spoken. */
+  options: readonly { value: Value; label: string; short?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -49,7 +50,7 @@ export function Segments<Value extends string>({
             tone={option.value === value ? 'rubric' : 'faded'}
             style={tight ? styles.tightWord : styles.word}
           >
-            {option.label}
+            {option.short ?? option.label}
           </Text>
         </Touchable>
       ))}

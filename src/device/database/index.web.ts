@@ -47,5 +47,9 @@ export const databaseHost: DatabaseHost = {
   open,
   exclusively: async (work) => await navigator.locks.request(NAME, work),
   onChangeElsewhere: (listener) => otherTabs.addEventListener('message', listener),
+  guardClosing: (wouldLoseData) =>
+    window.addEventListener('beforeunload', (event) => {
+      if (wouldLoseData()) event.preventDefault();
+    }),
   requestPersistence: () => navigator.storage.persist(),
 };

@@ -14,10 +14,17 @@ export async function writeStore(
   requests: (store: IDBPObjectStore<unknown, [string], string, 'readwrite'>) => Promise<unknown>[],
 ): Promise<void> {
   const transaction = database.transaction(store, 'readwrite', { durability: 'strict' });
+  let pending: Promise<unknown>[];
   try {
-    await Promise.all([transaction.done, ...requests(transaction.store)]);
+    pending = requests(transaction.store);
   } catch (error) {
-    // Requests only say that they were aborted; the transaction knows why (a full disk, say).
-    throw transaction.error ?? error;
+    // Left alone, the requests made so far would commit.
+    transaction.abort();
+    await transaction.done.catch(() => undefined);
+    throw error;
   }
+  // Requests only say that they were aborted; the transaction knows why (a full disk, say).
+  await Promise.all([transaction.done, ...pending]).catch((error: unknown) => {
+    throw transaction.error ?? error;
+  });
 }

@@ -37,6 +37,8 @@ export interface DatabaseHost {
   setAside?(): Promise<void>;
   /** Browsers only: a commit in one tab calls the listener in the others. */
   onChangeElsewhere?(listener: () => void): void;
+  /** Browsers only: asks the learner before the tab closes, whenever `wouldLoseData` is true. */
+  guardClosing?(wouldLoseData: () => boolean): void;
   /** Browsers only: asks that the data be spared when the disk runs low. */
   requestPersistence?(): Promise<boolean>;
 }

@@ -5,7 +5,7 @@ import { SettingsEntry } from '@/features/settings/settings-entry';
 import { useJob } from '@/features/settings/use-job';
 import { describeSize, FAILURE_ADVICE } from '@/features/settings/wording';
 import { importBackup, type OnProgress, storage, type StorageResult, useTotal } from '@/storage';
-import { Dialog, Notice, Section } from '@/ui';
+import { Notice, Section, Switch } from '@/ui';
 
 import { deliverBackup, deliverCsv } from './transfers';
 import { describeImport, describeImportFailure, type Outcome } from './wording';
@@ -15,7 +15,7 @@ const ENCODING_GROWTH = 4 / 3;
 
 export function BackupSection(): ReactElement {
   const recordingBytes = useTotal('recordingBytes');
-  const [asking, setAsking] = useState(false);
+  const [withRecordings, setWithRecordings] = useState(true);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const job = useJob();
 
@@ -25,11 +25,6 @@ export function BackupSection(): ReactElement {
     if (result.isErr()) {
       setOutcome({ title: 'Not exported', message: FAILURE_ADVICE[result.error.kind], failed: true });
     }
-  }
-
-  function runBackup(withRecordings: boolean): void {
-    setAsking(false);
-    void runExport((onProgress) => deliverBackup(withRecordings, onProgress));
   }
 
   async function runImport(): Promise<void> {
@@ -49,7 +44,22 @@ export function BackupSection(): ReactElement {
         detail="Everything in one file, for a new phone"
         icon="share"
         disabled={job.busy}
-        onPress={() => (recordingBytes > 0 ? setAsking(true) : runBackup(false))}
+        onPress={() => void runExport((onProgress) => deliverBackup(withRecordings, onProgress))}
+      />
+      {recordingBytes > 0 && (
+        <Switch
+          label="Include recordings"
+          detail={`Adds ${describeSize(recordingBytes * ENCODING_GROWTH)} of your voice to the backup`}
+          value={withRecordings}
+          onChange={setWithRecordings}
+        />
+      )}
+      <SettingsEntry
+        title="Export history as CSV"
+        detail="Every attempt, for a spreadsheet"
+        icon="share"
+        disabled={job.busy}
+        onPress={() => void runExport(deliverCsv)}
       />
       <SettingsEntry
         title="Import a backup"
@@ -57,13 +67,6 @@ export function BackupSection(): ReactElement {
         icon="import"
         disabled={job.busy}
         onPress={() => void runImport()}
-      />
-      <SettingsEntry
-        title="Export history as CSV"
-        detail="Every attempt, for a spreadsheet"
-        icon="share"
-        disabled={job.busy}
-        onPress={() => void runExport(deliverCsv)}
       />
       {job.progress}
       {outcome && (
@@ -74,16 +77,6 @@ export function BackupSection(): ReactElement {
           message={outcome.message}
         />
       )}
-      <Dialog
-        visible={asking}
-        title="Include your recordings?"
-        message={`They add ${describeSize(recordingBytes * ENCODING_GROWTH)}, and anyone with the file can hear them.`}
-        actions={[
-          { label: 'With recordings', onPress: () => runBackup(true) },
-          { label: 'Without recordings', kind: 'outline', onPress: () => runBackup(false) },
-        ]}
-        onCancel={() => setAsking(false)}
-      />
     </Section>
   );
 }

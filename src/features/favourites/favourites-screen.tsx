@@ -1,21 +1,30 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { LANGUAGES, symbolById } from '@/catalogue';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { type LanguageFilter, reviewOrder, useFavourites } from '@/storage';
-import { Button, EmptyState, Screen, Section, Segments } from '@/ui';
+import { Button, EmptyState, Screen, Section, Segments, useFontScale } from '@/ui';
 
 import { FavouriteEntry } from './favourite-entry';
 
-const FILTERS: { value: LanguageFilter; label: string }[] = [
+/** What five names need to stand on one line. */
+const WIDTH_FOR_NAMES = 375;
+
+const filtersOf = (narrow: boolean): { value: LanguageFilter; label: string; short?: string }[] => [
   { value: 'all', label: 'All' },
-  ...LANGUAGES.map(({ code, name }) => ({ value: code, label: name })),
+  ...LANGUAGES.map(({ code, name }) => ({
+    value: code,
+    label: name,
+    short: narrow ? code.toUpperCase() : undefined,
+  })),
 ];
 
 export function FavouritesScreen(): ReactElement {
   const favourites = useFavourites();
   const [filter, setFilter] = useState<LanguageFilter>('all');
+  const narrow = useWindowDimensions().width / useFontScale() < WIDTH_FOR_NAMES;
   const shown = reviewOrder(favourites, filter);
 
   if (reviewOrder(favourites, 'all').length === 0) {
@@ -33,7 +42,7 @@ export function FavouritesScreen(): ReactElement {
   const reviewAll = (): void => router.push(`/symbol/${shown[0]}?review=${filter}`);
   return (
     <Screen title="Favourites" footer={shown.length > 0 && <Button label="Review all" onPress={reviewAll} />}>
-      <Segments label="Language" options={FILTERS} value={filter} onChange={setFilter} />
+      <Segments label="Language" options={filtersOf(narrow)} value={filter} onChange={setFilter} />
       {filter !== 'all' && shown.length === 0 && (
         <EmptyState
           title={`No ${LANGUAGE_NAMES[filter]} favourites yet`}

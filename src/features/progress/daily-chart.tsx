@@ -9,8 +9,8 @@ import { FONTS, useTheme } from '@/ui';
 import { type DailyScore, describeSeries, scorePath } from './daily-series';
 import { shortDate } from './dates';
 
-const HEIGHT = 190;
-const MARGIN = { top: 22, right: 8, bottom: 28, left: 30 };
+const HEIGHT = 180;
+const MARGIN = { top: 12, right: 28, bottom: 28, left: 30 };
 const LABEL_SIZE = 13;
 const RULED_SCORES = [0, 50, PASS_SCORE, 100];
 
@@ -27,7 +27,7 @@ export function DailyChart({ series, today }: { series: DailyScore[]; today: Day
   const dates = [
     { index: 0, anchor: 'start' },
     { index: Math.ceil(lastIndex / 2), anchor: 'middle' },
-    { index: lastIndex, anchor: 'end' },
+    { index: lastIndex, anchor: 'middle' },
   ] as const;
   const label = { fontFamily: FONTS.regular, fontSize: LABEL_SIZE, fill: colours.faded };
 
@@ -35,7 +35,7 @@ export function DailyChart({ series, today }: { series: DailyScore[]; today: Day
     <View
       accessible
       role="img"
-      aria-label={`Chart of daily average scores. ${describeSeries(series)}`}
+      aria-label={`Chart. ${describeSeries(series)}`}
       // A hidden tab measures zero wide.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       style={styles.chart}
@@ -79,9 +79,8 @@ export function DailyChart({ series, today }: { series: DailyScore[]; today: Day
           {latest && <Circle cx={x(latest.index)} cy={y(latest.average)} r={4} fill={colours.rubric} />}
           {latest && (
             <SvgText
-              x={Math.min(x(latest.index), width - 12)}
-              y={y(latest.average) - 9}
-              textAnchor="middle"
+              x={x(latest.index) + 7}
+              y={y(latest.average) + 4}
               fontFamily={FONTS.bold}
               fontSize={LABEL_SIZE}
               fill={colours.rubric}

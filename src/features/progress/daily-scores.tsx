@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { PASS_SCORE } from '@/scoring';
 import { CHART_DAYS, type Day, type DayTotals, useToday } from '@/storage';
-import { Button, counted, Entry, Plate, ScoreBadge, Section, Text } from '@/ui';
+import { counted, Entry, Plate, ScoreBadge, Section, Text, Touchable } from '@/ui';
 
 import { DailyChart } from './daily-chart';
 import { dailySeries, describeSeries } from './daily-series';
@@ -13,12 +13,13 @@ export function DailyScores({ days }: { days: Record<Day, DayTotals> }): ReactEl
   const [asList, setAsList] = useState(false);
   const series = dailySeries(days, today);
   const practised = series.filter(({ average }) => average !== null).reverse();
+  const toggleLabel = asList ? 'Show as chart' : 'Show as list';
   const toggle = (
-    <Button
-      kind="plain"
-      label={asList ? 'Show as chart' : 'Show as list'}
-      onPress={() => setAsList(!asList)}
-    />
+    <Touchable label={toggleLabel} onPress={() => setAsList(!asList)}>
+      <Text variant="small" style={styles.link}>
+        {toggleLabel}
+      </Text>
+    </Touchable>
   );
 
   return (
@@ -34,10 +35,12 @@ export function DailyScores({ days }: { days: Record<Day, DayTotals> }): ReactEl
           />
         ))
       ) : (
-        <Plate caption={`${describeSeries(series)} Each point is a day’s average; ${PASS_SCORE} is a pass.`}>
+        <Plate caption={`${describeSeries(series)} The dotted line is a pass.`}>
           <DailyChart series={series} today={today} />
         </Plate>
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -14,7 +14,7 @@ it('averages each of the last 30 days, and breaks the line where there was no pr
   const series = dailySeries(DAYS, '2027-03-10');
   expect(series).toHaveLength(30);
   expect(scorePath(series, Number, Number)).toBe('M0,51L1,60M28,0L29,80');
-  expect(describeSeries(series)).toBe('From 51 to 80 in 30 days, with practice on 4.');
+  expect(describeSeries(series)).toBe('Daily average, from 51 to 80 over 4 days of practice.');
 });
 
 it('shows practice that lies in tomorrow after a flight west', () => {

@@ -1,6 +1,6 @@
 import { line } from 'd3-shape';
 
-import { addDays, type Day, daysBetween } from '@/storage/local-day';
+import { addDays, type Day } from '@/storage/local-day';
 import { CHART_DAYS } from '@/storage/mirror';
 import type { DayTotals } from '@/storage/statistics/slots';
 
@@ -41,6 +41,5 @@ export function describeSeries(series: DailyScore[]): string {
   const first = practised[0];
   const last = practised[practised.length - 1];
   if (first === last) return `One day of practice, with an average of ${first.average}.`;
-  const span = daysBetween(first.day, last.day) + 1;
-  return `From ${first.average} to ${last.average} in ${span} days, with practice on ${practised.length}.`;
+  return `Daily average, from ${first.average} to ${last.average} over ${practised.length} days of practice.`;
 }

@@ -37,10 +37,13 @@ function LanguageProgress({ language }: { language: LanguageCode }): ReactElemen
   const stats = useLanguageStats(language);
   if (stats === null) return <LoadingState label="Loading your progress" />;
 
+  const hasTakes = attempts > 0 || stats.soundCheck !== null;
+  const hasDrills = Object.keys(stats.drills).length > 0;
   return (
     <>
       {attempts === 0 ? (
         <EmptyState
+          glyph={hasTakes || hasDrills ? undefined : 'æ'}
           title="No practice yet."
           message="Say a word, and its score will be kept here."
           action={{
@@ -55,7 +58,7 @@ function LanguageProgress({ language }: { language: LanguageCode }): ReactElemen
               value={attempts.toLocaleString('en-GB')}
               caption={attempts === 1 ? 'attempt' : 'attempts'}
             />
-            <Figure value={`${symbolsPractised} of ${symbolCountOf(language)}`} caption="symbols practised" />
+            <Figure value={symbolsPractised} caption={`of ${symbolCountOf(language)} symbols`} />
             <Figure value={averageBest ?? '—'} caption="average best" />
           </Row>
           <DailyScores days={stats.days} />
@@ -64,11 +67,7 @@ function LanguageProgress({ language }: { language: LanguageCode }): ReactElemen
       )}
       <Confusions language={language} />
       <DrillResults language={language} />
-      <History
-        language={language}
-        hasTakes={attempts > 0 || stats.soundCheck !== null}
-        hasDrills={Object.keys(stats.drills).length > 0}
-      />
+      <History language={language} hasTakes={hasTakes} hasDrills={hasDrills} />
     </>
   );
 }

@@ -11,7 +11,7 @@ export function WeakestSymbols({ symbols }: { symbols: Record<string, SymbolStat
   const weakest = rankByWeakness(symbols)
     .flatMap((weak) => {
       const symbol = symbolById(weak.symbolId);
-      return symbol ? { ...weak, symbol } : [];
+      return symbol ? { symbol, stats: weak.stats, recentAverage: Math.round(weak.recentAverage) } : [];
     })
     .slice(0, SHOWN);
   return (
@@ -20,7 +20,7 @@ export function WeakestSymbols({ symbols }: { symbols: Record<string, SymbolStat
         <Entry
           key={symbol.id}
           testID={`weak-${symbol.id}`}
-          label={`${symbol.name}, recent average ${Math.round(recentAverage)}, best ${stats.bestScore}`}
+          label={`${symbol.name}, recent average ${recentAverage}, best ${stats.bestScore}`}
           onPress={() => openSymbol(symbol.id)}
           leading={<SymbolGlyph symbol={symbol} />}
           title={<Text variant="strong">{symbol.name}</Text>}

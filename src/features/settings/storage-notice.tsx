@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { storage, type StorageNotice as Trouble, useStorageNotice } from '@/storage';
@@ -72,7 +72,7 @@ export function StorageNotice(): ReactElement | null {
     'audio-not-saved': { label: 'OK', onPress: storage.dismissAudioNotice },
   };
   return (
-    <View testID="storage-notice" style={[styles.bar, { paddingBottom: bottom }]}>
+    <ScrollView testID="storage-notice" style={styles.bar} contentContainerStyle={{ paddingBottom: bottom }}>
       <Column>
         <Notice
           urgent
@@ -90,8 +90,9 @@ export function StorageNotice(): ReactElement | null {
         onConfirm={() => void attempt('Starting afresh', storage.startAfresh)}
         onCancel={() => setBeyondRepair(false)}
       />
-    </View>
+    </ScrollView>
   );
 }
 
-const makeStyles = (colours: Colours) => StyleSheet.create({ bar: { backgroundColor: colours.paper } });
+const makeStyles = (colours: Colours) =>
+  StyleSheet.create({ bar: { flexGrow: 0, maxHeight: '40%', backgroundColor: colours.paper } });

@@ -1,8 +1,8 @@
+import { group } from 'd3-array';
 import { produce } from 'immer';
 import type { Database } from '@/device/database/types';
 import type { LanguageCode } from '@/scoring';
 import type { Draft } from '../draft';
-import { groupBy } from '../group-by';
 import { readPage } from '../history';
 import { justAfter, logOf, positionOf } from '../keys';
 import { dayOf } from '../local-day';
@@ -31,7 +31,7 @@ async function updateLedgers(
   attempts: readonly Attempt[],
   update: (ledger: Ledger, subject: Subject, marks: string[]) => Ledger | Promise<Ledger>,
 ): Promise<void> {
-  const subjects = groupBy(attempts.flatMap(marksOf), ([subject]) => subject);
+  const subjects = group(attempts.flatMap(marksOf), ([subject]) => subject);
   const slots = [totalsSlot(language), ...[...subjects.keys()].map((each) => ledgerSlot(language, each))];
   await draft.prefetch(slots.map((slot) => slot.key));
 
@@ -65,7 +65,7 @@ async function updateSums(
     totals.entries += sign * attempts.length;
   });
   const practice = attempts.filter((attempt) => attempt.kind === 'practice');
-  for (const [day, ofDay] of groupBy(practice, dayOf)) {
+  for (const [day, ofDay] of group(practice, dayOf)) {
     const slot = daySlot(language, day);
     const after = produce((await draft.read(slot)) ?? { attempts: 0, sum: 0 }, (totals) => {
       totals.attempts += sign * ofDay.length;
@@ -77,7 +77,7 @@ async function updateSums(
 
 /** Adds new attempts to every statistic. The result does not depend on their order. */
 export async function countIn(draft: Draft, attempts: readonly Attempt[]): Promise<void> {
-  for (const [language, ofLanguage] of groupBy(attempts, (attempt) => attempt.languageCode)) {
+  for (const [language, ofLanguage] of group(attempts, (attempt) => attempt.languageCode)) {
     await updateLedgers(draft, language, ofLanguage, (ledger, subject, marks) =>
       amend(ledger, topicOf(subject), marks, 1),
     );
