@@ -1,6 +1,7 @@
+import { group } from 'd3-array';
+
 import { catalogueOf, type PhoneticSymbol, symbolById, type Word } from '@/catalogue';
 import type { Assessment, LanguageCode } from '@/scoring';
-import { groupBy } from '@/storage/group-by';
 import { mean } from '@/storage/statistics/digests';
 
 import { mostlyMissed, PHONE_MISSED_BELOW, symbolJudgedBy } from './evidence';
@@ -48,7 +49,7 @@ export const skipOf = (word: Word): Answer => ({ wordId: word.id, verdicts: [] }
 
 /** Every sound that was heard, lowest score first. */
 export function findingsOf(answers: readonly Answer[]): Finding[] {
-  const bySymbol = groupBy(
+  const bySymbol = group(
     answers.flatMap((answer) => answer.verdicts),
     (verdict) => verdict.symbolId,
   );
