@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useCell, useHasRow, useRow, useTable, useValue, useValues } from 'tinybase/ui-react';
-import type { Word } from '@/catalogue';
 import { LANGUAGE_CODES, type LanguageCode } from '@/scoring';
 import { storage } from './instance';
 import { type Day, localDay } from './local-day';
@@ -9,7 +8,7 @@ import { loadedFlag, REVISION, tableOf } from './mirror';
 import { noticeOf, type StorageNotice } from './notice';
 import { COURSE, FAVOURITE, favouritesOf, SETTING, settingsOf } from './preferences';
 import { sumOfTotals } from './progress';
-import type { Favourite, ScoredAttempt, Settings } from './schema';
+import type { Favourite, Settings } from './schema';
 import type { SymbolStats } from './statistics/digests';
 import {
   type LanguageStats,
@@ -90,15 +89,6 @@ export function useLanguageStats(language: LanguageCode): LanguageStats | null {
     () => (settled ? languageStatsOf({ symbol, phone, drill, check, day } as LanguageTables) : null),
     [settled, symbol, phone, drill, check, day],
   );
-}
-
-export function useLastAttempt({ id, languageCode }: Word): ScoredAttempt | null {
-  const revision = useRevision();
-  const [attempt, setAttempt] = useState<ScoredAttempt | null>(null);
-  useEffect(() => {
-    void storage.lastAttemptAt({ id, languageCode }).map(setAttempt);
-  }, [id, languageCode, revision]);
-  return attempt?.wordId === id ? attempt : null;
 }
 
 export function useStorageNotice(): StorageNotice | null {
