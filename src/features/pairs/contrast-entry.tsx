@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Contrast } from '@/catalogue';
 import { openDrill, recentRecord, recentScore } from '@/features/round';
 import { useLanguageStats } from '@/storage';
-import { Entry, Icon, Ipa, Row, scoreTone, Stack, Text } from '@/ui';
+import { Entry, Icon, Ipa, LARGE_TEXT, Row, scoreTone, Stack, Text, useFontScale } from '@/ui';
 
 import { isProsodic, spokenTitle } from './wording';
 
@@ -20,19 +21,35 @@ export function ContrastEntry({ contrast }: { contrast: Contrast }): ReactElemen
     const tally = tallies?.[drill.kind];
     return tally ? [{ ...drill, record: recentRecord(tally), tone: scoreTone(recentScore(tally)) }] : [];
   });
-  const example = pairs[0].map(({ text }) => text).join(' · ');
+  const inWords = isProsodic(contrast);
+  // Kana show a beginner the difference, but two words of an accent pair have the same ones.
+  const example = pairs[0].map(({ text, reading = text }) => (inWords ? text : reading)).join(' · ');
+
+  const stacked = useFontScale() > LARGE_TEXT;
+  const symbols = (
+    <Ipa spoken={spokenTitle(contrast)} variant="heading" style={styles.symbols}>
+      {title}
+    </Ipa>
+  );
   return (
     <Entry
       chevron
       testID={`contrast-${id}`}
       label={[spokenTitle(contrast), ...records.map(({ kind, record }) => `${kind} ${record}`)].join('; ')}
       onPress={() => openDrill(id)}
+      leading={!inWords && !stacked && symbols}
       title={
-        <Ipa spoken={spokenTitle(contrast)} variant={isProsodic(contrast) ? 'entry' : 'heading'}>
-          {title}
-        </Ipa>
+        inWords ? (
+          title
+        ) : stacked ? (
+          symbols
+        ) : (
+          <Text variant="strong" language={languageCode}>
+            {example}
+          </Text>
+        )
       }
-      detail={example}
+      detail={(inWords || stacked) && example}
       trailing={
         <Stack align="flex-end">
           {records.map(({ kind, icon, record, tone }) => (
@@ -48,3 +65,5 @@ export function ContrastEntry({ contrast }: { contrast: Contrast }): ReactElemen
     />
   );
 }
+
+const styles = StyleSheet.create({ symbols: { minWidth: 84, flexShrink: 0 } });

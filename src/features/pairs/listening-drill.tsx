@@ -26,6 +26,8 @@ import { pairsIn } from './trials';
 import { type PairPlayer, usePairPlayer } from './use-pair-player';
 
 const HEAD = 'Listening';
+/** Parts a word from the one before it, and lets the screen behind fall silent first. */
+const PAUSE_MS = 350;
 
 const SOURCES: Record<Speaker['kind'], string> = {
   native: 'A native speaker',
@@ -66,9 +68,11 @@ function ListeningRound({ contrast, player }: { contrast: Contrast; player: Pair
   const play = (): void => void (question && player.play(question.pair, question.side, question.speaker));
   const playOnArrival = useEffectEvent(play);
   useEffect(() => {
-    playOnArrival();
-    return stopPlayback;
-  }, [question]);
+    if (given) return;
+    stopPlayback();
+    const timer = setTimeout(playOnArrival, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [question, given]);
 
   if (!question) {
     const missed = pairsIn(missedIn(round));

@@ -15,6 +15,7 @@ interface PairChoicesProps {
   markOf?: (side: Side) => ChoiceMark | undefined;
   /** Pressing a word plays it, rather than choosing it. */
   plays: boolean;
+  quiet?: boolean;
   disabled?: boolean;
   onPress: (side: Side) => void;
 }
@@ -25,11 +26,12 @@ export function PairChoices({
   kind,
   markOf,
   plays,
+  quiet,
   disabled,
   onPress,
 }: PairChoicesProps): ReactElement {
   return (
-    <Choices>
+    <Choices quiet={quiet}>
       {SIDES.map((side) => {
         const word = pair[side];
         const morae = kind === 'accent' && accentPatternOf(word);
@@ -43,6 +45,7 @@ export function PairChoices({
             label={plays ? `Play ${name}` : name}
             mark={markOf?.(side)}
             plays={plays}
+            quiet={quiet}
             disabled={disabled}
             onPress={() => onPress(side)}
           >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Contrast } from '@/catalogue';
-import { space, Stack } from '@/ui';
+import { LARGE_TEXT, space, Stack, useFontScale } from '@/ui';
 
 import type { Pair } from './difference';
 import { PairChoices } from './pair-choices';
@@ -12,13 +12,15 @@ import { usePairPlayer } from './use-pair-player';
 /** Pairs to compare at leisure: a touch plays either word. */
 export function PairList({ contrast, pairs }: { contrast: Contrast; pairs: readonly Pair[] }): ReactElement {
   const player = usePairPlayer(contrast);
+  const stacked = useFontScale() > LARGE_TEXT;
   return (
-    <Stack style={styles.list}>
+    <Stack gap={stacked ? 5 : 0} style={styles.list}>
       {pairs.map((pair) => {
         const speaker = speakerFor(pair, contrast.kind, player.sources);
         return (
           <Stack key={pair[0].id + pair[1].id} style={styles.shareRule}>
             <PairChoices
+              quiet
               pair={pair}
               kind={contrast.kind}
               plays={Boolean(speaker)}

@@ -7,11 +7,11 @@ import { useRecorder } from '@/features/recording';
 import { missedIn, nextLabel, RoundScreen, RoundSummary, saveAnswer, useRound } from '@/features/round';
 import type { Refusal } from '@/scoring';
 import { useSettings } from '@/storage';
-import { Button, IconButton } from '@/ui';
 
 import type { Side } from './difference';
 import { sideSpoken } from './judge';
 import { PairList } from './pair-list';
+import { SideButton } from './side-button';
 import { SpeakingQuestion } from './speaking-question';
 import { drawSpeakingTrials, pairsIn, type Trial } from './trials';
 
@@ -77,6 +77,7 @@ export function SpeakingDrill({ contrast }: { contrast: Contrast }): ReactElemen
     <RoundScreen
       head={HEAD}
       round={round}
+      part={verdict && 'verdict'}
       footer={
         <RecordControl
           recorder={recorder}
@@ -84,7 +85,7 @@ export function SpeakingDrill({ contrast }: { contrast: Contrast }): ReactElemen
           left={
             verdict &&
             keepRecordings && (
-              <IconButton
+              <SideButton
                 icon="play"
                 label="Play mine"
                 onPress={() => playSamples({ samples: verdict.samples, volume })}
@@ -92,8 +93,9 @@ export function SpeakingDrill({ contrast }: { contrast: Contrast }): ReactElemen
             )
           }
           right={
-            <Button
-              kind={verdict?.heard === question.side ? 'primary' : given ? 'outline' : 'plain'}
+            <SideButton
+              icon="forward"
+              primary={verdict?.heard === question.side}
               label={given ? nextLabel(round) : 'Skip'}
               onPress={moveOn}
             />

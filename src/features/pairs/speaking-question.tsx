@@ -70,15 +70,14 @@ function Verdict({ contrast, trial, heard }: Omit<SpeakingQuestionProps, 'muted'
   if (heard === undefined) {
     return (
       <Prompt
-        text={`Say it, and not ${quoted(other)}`}
+        text={`Say this word, not ${quoted(other)}`}
         announcement={`Say ${spokenWord(pair[side])}, and not ${spokenWord(other)}`}
       />
     );
   }
   if (heard === side) return <Prompt mark="right" text={`That was clearly ${quoted(pair[side])}`} />;
 
-  const text =
-    heard === null ? 'That was not clearly either word' : `That sounded closer to ${quoted(other)}`;
+  const text = heard === null ? 'Not clearly either word' : `That sounded closer to ${quoted(other)}`;
   const advice = heard === null ? UNSURE_ADVICE : correctionFor(contrast, trial);
   return (
     <>

@@ -8,15 +8,23 @@ import {
   Ipa,
   PAGE_MARGIN,
   space,
+  Text,
   TOUCH_TARGET,
   Touchable,
   useFontScale,
   useStyles,
 } from '@/ui';
 
-import type { Keypad } from './keys';
+import { ACCENT_MARK, type Keypad, LENGTH_MARK, STRESS_MARK } from './keys';
 
 const MOST_COLUMNS = 11;
+
+/** A mark alone is a speck, so its key says what it is. */
+const MARK_CAPTIONS: Record<string, string> = {
+  [STRESS_MARK]: 'stress',
+  [LENGTH_MARK]: 'long',
+  [ACCENT_MARK]: 'fall',
+};
 
 interface IpaKeypadProps {
   keypad: Keypad;
@@ -31,13 +39,15 @@ export function IpaKeypad({ keypad, canPress, onKey }: IpaKeypadProps): ReactEle
   // A key's symbol has room to spare, so keys need not grow as fast as text does.
   const keyWidth = (TOUCH_TARGET + 1) * Math.sqrt(Math.max(1, useFontScale()));
   const columns = Math.min(MOST_COLUMNS, Math.floor(width / keyWidth));
+  // Rounded down, so that the last key of a row never wraps.
+  const share = Math.floor(10_000 / columns) / 100;
   const groups = { 'Vowels and marks': [...keypad.vowels, ...keypad.marks], Consonants: keypad.consonants };
   return (
     <View style={styles.keypad}>
       {Object.entries(groups).map(([name, keys]) => (
         <View key={name} role="group" aria-label={name} style={styles.group}>
           {keys.map((key) => (
-            <View key={key.id} style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }]}>
+            <View key={key.id} style={[styles.cell, { width: `${share}%` }]}>
               <Touchable
                 testID={`key-${key.glyph}`}
                 label={key.name}
@@ -45,9 +55,14 @@ export function IpaKeypad({ keypad, canPress, onKey }: IpaKeypadProps): ReactEle
                 onPress={() => onKey(key)}
                 style={[styles.key, !canPress(key.glyph) && styles.disabled]}
               >
-                <Ipa spoken={key.name} variant="heading" tone={keypad.marks.includes(key) ? 'rubric' : 'ink'}>
+                <Ipa spoken={key.name} variant="heading" style={key.glyph === LENGTH_MARK && styles.raised}>
                   {key.glyph}
                 </Ipa>
+                {key.glyph in MARK_CAPTIONS && (
+                  <Text variant="tab" tone="faded" style={styles.caption}>
+                    {MARK_CAPTIONS[key.glyph]}
+                  </Text>
+                )}
               </Touchable>
             </View>
           ))}
@@ -68,6 +83,8 @@ const makeStyles = (colours: Colours) =>
       marginBottom: -1,
     },
     cell: { borderRightWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
-    key: { alignItems: 'center' },
+    key: { flexGrow: 1, alignItems: 'center' },
+    caption: { position: 'absolute', bottom: space(0.5) },
+    raised: { top: -space(2) },
     disabled: { opacity: 0.38 },
   });

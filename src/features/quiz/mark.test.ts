@@ -66,6 +66,8 @@ test.each<[LanguageCode, string, string, [number | null, string][]]>([
   ['de', 'Stadt', 'ʃ t aː t', [[2, 'aː']]],
   ['ja', '取る', 't o ː ɾ ɯ', [[1, 'oː']]],
   ['ja', '一気', 'i k i', [[1, 'k']]],
+  ['ja', '好き', 's k i', [[1, '']]],
+  ['ja', '上げる', 'a ɴ e ɾ ɯ', [[1, 'ɴ']]],
 ])('%s %s is not %s', (language, text, keys, errors) => {
   const marking = mark(language, text, keys);
   expect(marking.right).toBe(false);

@@ -31,31 +31,25 @@ export function ReadingQuiz({ language }: { language: LanguageCode }): ReactElem
   const speech = useSpeech(language);
   const { round, question, given, answer, next, restart } = useRound<
     ReadingQuestion,
-    { right: boolean; chosen?: Word }
+    { right: boolean; chosen: Word }
   >(() => drawReadingQuestions(language, Math.random));
   if (!question) return <QuizSummary mode="read" round={round} speech={speech} onRestart={restart} />;
 
   const { word, options } = question;
   const play = (each: Word): void => void (speech.available && speech.playWord(each));
-  function choose(chosen?: Word): void {
+  function choose(chosen: Word): void {
     const right = chosen === word;
     answer({ right, chosen });
-    saveAnswer({ kind: 'quiz', itemId: 'read', word, right, answer: chosen?.text });
+    saveAnswer({ kind: 'quiz', itemId: 'read', word, right, answer: chosen.text });
     play(word);
   }
-  const verdict = `${given?.right ? 'Yes, it' : given?.chosen ? 'No, it' : 'It'} is ${quoted(word)}`;
+  const verdict = `${given?.right ? 'Yes' : 'No'}, it is ${quoted(word)}`;
 
   return (
     <RoundScreen
       head={HEADS.read}
       round={round}
-      footer={
-        <Button
-          {...(given
-            ? { label: nextLabel(round), onPress: next }
-            : { kind: 'plain', label: 'Show the answer', onPress: () => choose() })}
-        />
-      }
+      footer={<Button label={nextLabel(round)} disabled={!given} onPress={next} />}
     >
       <Stage>
         <View testID="transcription">
@@ -69,7 +63,7 @@ export function ReadingQuiz({ language }: { language: LanguageCode }): ReactElem
         <Prompt
           text={given ? verdict : 'Which word is this?'}
           announcement={given ? verdict : `Which word is this? ${spokenTranscription(word)}`}
-          mark={given && (given.right ? 'right' : given.chosen && 'wrong')}
+          mark={given && (given.right ? 'right' : 'wrong')}
         />
       </Stage>
       <Choices>

@@ -18,13 +18,6 @@ import { HEADS, QuizSummary } from './quiz-summary';
 import { WritingVerdict } from './writing-verdict';
 import { WrittenLine } from './written-line';
 
-const MARK_HINTS: Record<LanguageCode, string> = {
-  en: 'The stress mark is optional',
-  fr: 'Write the sounds, not the letters',
-  ja: 'The accent mark is optional',
-  de: 'The stress mark is optional',
-};
-
 /** Build a word's transcription on the keypad. */
 export function WritingQuiz({ language }: { language: LanguageCode }): ReactElement {
   const speech = useSpeech(language);
@@ -59,6 +52,11 @@ export function WritingQuiz({ language }: { language: LanguageCode }): ReactElem
     <RoundScreen
       head={HEADS.write}
       round={round}
+      part={given && 'verdict'}
+      // Away from Next, so that a double tap never gives up on a word.
+      actions={
+        !given && blank && <Button kind="plain" label="Reveal" spoken="Reveal the answer" onPress={check} />
+      }
       footer={
         <Row gap={2}>
           <Button
@@ -66,8 +64,8 @@ export function WritingQuiz({ language }: { language: LanguageCode }): ReactElem
             {...(given
               ? { label: nextLabel(round), onPress: moveOn }
               : {
-                  kind: blank ? 'plain' : 'primary',
-                  label: blank ? 'Show the answer' : 'Check',
+                  label: 'Check',
+                  disabled: blank,
                   onPress: check,
                 })}
           />
@@ -84,13 +82,7 @@ export function WritingQuiz({ language }: { language: LanguageCode }): ReactElem
             tone={given && (given.right ? 'good' : 'faded')}
           />
         )}
-        {given ? (
-          <WritingVerdict word={word} marking={given} written={written} />
-        ) : (
-          <Text variant="hint" align="center">
-            {MARK_HINTS[language]}
-          </Text>
-        )}
+        {given && <WritingVerdict word={word} marking={given} written={written} />}
       </Stage>
       {given && !blank && <Corrections word={word} marking={given} />}
       {!given && (

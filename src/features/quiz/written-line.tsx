@@ -2,9 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LanguageCode } from '@/scoring';
-import { type Colours, Ipa, space, type Tone, useStyles } from '@/ui';
+import { type Colours, Ipa, Text, type Tone, TYPE, useStyles } from '@/ui';
 
 import { nameOfKey } from './keys';
+
+const HINTS: Record<LanguageCode, string> = {
+  en: 'Write its sounds. Stress is optional.',
+  fr: 'Write its sounds, not its letters.',
+  ja: 'Write its sounds. Accent is optional.',
+  de: 'Write its sounds. Stress is optional.',
+};
 
 interface WrittenLineProps {
   written: readonly string[];
@@ -19,15 +26,15 @@ export function WrittenLine({ written, language, tone }: WrittenLineProps): Reac
   const names = written.map((key) => nameOfKey(key, language)).join('; ');
   return (
     <View style={styles.line}>
-      <Ipa
-        testID="written"
-        spoken={`Your transcription: ${names || 'empty'}`}
-        variant="transcription"
-        tone={written.length > 0 ? tone : 'faded'}
-        align="center"
-      >
-        /{written.join('') || '\u2003'}/
-      </Ipa>
+      {written.length === 0 ? (
+        <Text variant="hint" align="center">
+          {HINTS[language]}
+        </Text>
+      ) : (
+        <Ipa spoken={`Your transcription: ${names}`} variant="transcription" tone={tone} align="center">
+          /{written.join('')}/
+        </Ipa>
+      )}
     </View>
   );
 }
@@ -35,9 +42,10 @@ export function WrittenLine({ written, language, tone }: WrittenLineProps): Reac
 const makeStyles = (colours: Colours) =>
   StyleSheet.create({
     line: {
-      minWidth: 200,
-      maxWidth: '100%',
-      paddingHorizontal: space(3),
+      justifyContent: 'center',
+      width: '100%',
+      maxWidth: 320,
+      minHeight: TYPE.transcription.line + 1,
       borderBottomWidth: 1,
       borderColor: colours.ink,
     },

@@ -12,8 +12,9 @@ export type ChoiceMark = 'asked' | 'right' | 'wrong';
 const SHORT_WORD = 8;
 
 /** Two answers abreast, as a ruled table. */
-export function Choices({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles(makeStyles).table}>{children}</View>;
+export function Choices({ quiet, children }: Pick<ChoiceProps, 'quiet' | 'children'>): ReactElement {
+  const styles = useStyles(makeStyles);
+  return <View style={[styles.table, quiet && styles.quiet]}>{children}</View>;
 }
 
 interface ChoiceProps {
@@ -22,22 +23,28 @@ interface ChoiceProps {
   mark?: ChoiceMark;
   /** Pressing it plays the word, rather than choosing it. */
   plays?: boolean;
+  /** For a list to browse, rather than a question: lower, with lighter rules. */
+  quiet?: boolean;
   disabled?: boolean;
   onPress: () => void;
   /** Under the word. */
   children: ReactNode;
 }
 
-export function Choice({ word, mark, plays, children, ...control }: ChoiceProps): ReactElement {
+export function Choice({ word, mark, plays, quiet, children, ...control }: ChoiceProps): ReactElement {
   const styles = useStyles(makeStyles);
   const stacked = useFontScale() > LARGE_TEXT;
   // While the question is open, showing which word plays would answer it.
   const playing = usePlaying() === word.id && plays;
   return (
-    <View style={[styles.cell, stacked && styles.stacked]}>
-      <Touchable testID={`choice-${word.id}`} style={[styles.choice, mark && styles[mark]]} {...control}>
+    <View style={[styles.cell, quiet && styles.quiet, stacked && styles.stacked]}>
+      <Touchable
+        testID={`choice-${word.id}`}
+        style={[styles.choice, !quiet && styles.tall, mark && styles[mark]]}
+        {...control}
+      >
         <Text
-          variant={word.text.length <= SHORT_WORD ? 'heading' : 'entry'}
+          variant={!quiet && word.text.length <= SHORT_WORD ? 'heading' : 'entry'}
           align="center"
           language={word.languageCode}
         >
@@ -49,7 +56,7 @@ export function Choice({ word, mark, plays, children, ...control }: ChoiceProps)
             {mark === 'right' && <Icon name="check" size={18} tone="good" />}
             {mark === 'wrong' && <Icon name="cross" size={18} tone="rubric" />}
           </View>
-          {plays && <Icon name="speaker" size={20} tone={playing ? 'rubric' : 'faded'} />}
+          {plays && <Icon name="speaker" size={quiet ? 16 : 20} tone={playing ? 'rubric' : 'faded'} />}
         </View>
       </Touchable>
     </View>
@@ -70,21 +77,22 @@ const makeStyles = (colours: Colours) =>
     choice: {
       flexGrow: 1,
       alignItems: 'center',
-      minHeight: 112,
+      justifyContent: 'flex-start',
       paddingHorizontal: space(1),
-      paddingTop: space(5),
-      paddingBottom: space(4),
+      paddingVertical: space(2),
       borderWidth: 2,
       borderColor: 'transparent',
     },
+    tall: { minHeight: 108, paddingTop: space(5.5), paddingBottom: space(4) },
+    quiet: { borderColor: colours.rule },
     asked: { borderColor: colours.ink },
     right: { borderColor: colours.good },
     wrong: { borderColor: colours.rubric, borderStyle: 'dashed' },
     corners: {
       position: 'absolute',
-      top: space(1),
-      left: space(1.5),
-      right: space(1.5),
+      top: space(0.5),
+      left: space(1),
+      right: space(1),
       flexDirection: 'row',
       justifyContent: 'space-between',
     },

@@ -1,31 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { catalogueOf } from '@/catalogue';
 import type { LanguageCode } from '@/scoring';
-import { Entry, Section } from '@/ui';
+import { Button, Row, space } from '@/ui';
 
 import { openPairs, openQuiz } from './routes';
 
 /** The way from a language's symbols to its drills. */
 export function DrillLinks({ language }: { language: LanguageCode }): ReactElement {
-  const contrasts = `Hear and say ${catalogueOf(language).contrasts.length} easily confused contrasts`;
-  const quiz = 'Read and write transcriptions';
   return (
-    <Section title="Drills">
-      <Entry
-        chevron
-        label={`Minimal pairs. ${contrasts}`}
-        title="Minimal pairs"
-        detail={contrasts}
-        onPress={() => openPairs(language)}
-      />
-      <Entry
-        chevron
-        label={`IPA quiz. ${quiz}`}
-        title="IPA quiz"
-        detail={quiz}
-        onPress={() => openQuiz(language)}
-      />
-    </Section>
+    <Row gap={2} wrap>
+      <Button kind="outline" label="Minimal pairs" onPress={() => openPairs(language)} style={styles.link} />
+      <Button kind="outline" label="IPA quiz" onPress={() => openQuiz(language)} style={styles.link} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space(2) } });

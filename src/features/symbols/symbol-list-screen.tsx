@@ -30,11 +30,11 @@ function SymbolList({ language }: { language: LanguageCode }): ReactElement {
       head={variety}
       title={name}
       actions={<IconButton icon="search" label="Search" onPress={search} />}
+      footer={<DrillLinks language={language} />}
     >
       <CourseEntry language={language} />
       <Segments label="Symbol group" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
       <SymbolViews language={language} group={group} />
-      <DrillLinks language={language} />
     </Screen>
   );
 }
