@@ -1,20 +1,14 @@
 import { LRUCache } from 'lru-cache';
 
-import { type LanguageCode, type PhoneModel, type Take, TakeAnalyser } from '@/scoring';
+import { analyseTake, type LanguageCode, type PhoneModel, type Take } from '@/scoring';
 
-import { type Audio, readAudio } from '../audio/read-audio';
+import { readAudio } from '../audio/read-audio';
 
 export const MAX_TAKE_SECONDS = 30;
 /** About a thousand words. */
 const CACHED_MS = 20 * 60_000;
 /** A take's buffers are never smaller than those of one this long. */
 const LEAST_COST_MS = 1000;
-
-export function analyse({ samples, sampleRateHz }: Audio, model: PhoneModel, language: LanguageCode): Take {
-  const analyser = new TakeAnalyser(model, language);
-  analyser.push(samples, sampleRateHz);
-  return analyser.finish();
-}
 
 /** Decodes and analyses a recording once, however many requests name it. */
 export class TakeCache {
@@ -27,8 +21,10 @@ export class TakeCache {
 
   async read(path: string, language: LanguageCode): Promise<Take> {
     const key = `${language} ${path}`;
-    const take =
-      this.takes.get(key) ?? analyse(await readAudio(path, MAX_TAKE_SECONDS), this.model(), language);
+    const cached = this.takes.get(key);
+    if (cached) return cached;
+    const { samples, sampleRateHz } = await readAudio(path, MAX_TAKE_SECONDS);
+    const take = analyseTake(this.model(), language, samples, sampleRateHz);
     this.takes.set(key, take);
     return take;
   }

@@ -1,10 +1,17 @@
 import { excerptOf } from '@/device/playback/clip';
-import { assess, PASS_SCORE, type PhoneModel, PRAISE_SCORE, type Prompt, SAMPLE_RATE_HZ } from '@/scoring';
+import {
+  analyseTake,
+  assess,
+  PASS_SCORE,
+  type PhoneModel,
+  PRAISE_SCORE,
+  type Prompt,
+  SAMPLE_RATE_HZ,
+} from '@/scoring';
 import { resample } from '@/scoring/signal/resampler';
 
 import { withSilence } from '../audio/degrade';
 import type { Audio } from '../audio/read-audio';
-import { analyse } from '../score/takes';
 
 export interface Span {
   startMs: number;
@@ -44,7 +51,7 @@ export function locateWord(audio: Audio, listed: Span, prompt: Prompt, model: Ph
   for (const trimMs of possibleTrimsMs(samples, listed)) {
     const tried = { startMs: listed.startMs + trimMs, endMs: listed.endMs + trimMs };
     const excerpt = withSilence(excerptOf({ samples, sampleRateHz }, tried).samples, PADDING_MS, PADDING_MS);
-    const heard = assess(analyse({ samples: excerpt, sampleRateHz }, model, prompt.language), prompt);
+    const heard = assess(analyseTake(model, prompt.language, excerpt, sampleRateHz), prompt);
     if (heard.isErr() || heard.value.sound <= (best?.score ?? PASS_SCORE - 1)) continue;
 
     const { sound, phones } = heard.value;
