@@ -1,3 +1,14 @@
+export { assess, chooseSpoken, SCORER_VERSION } from './assessment/assess';
+export { PASS_SCORE, PRAISE_SCORE } from './assessment/scale';
+export { REFUSAL_ADVICE } from './gate';
+export { type PhoneModel, readPhoneModel } from './model/phone-model';
 export * from './phonetics/inventory';
+export { type Mora, moraeOf } from './phonetics/morae';
+export { soundOf } from './phonetics/sounds';
 export * from './phonetics/transcription';
+export { acceptedVariants } from './phonetics/variants';
+export { readReferenceBank, type ReferenceBank, referenceFrom } from './references';
+export { SAMPLE_RATE_HZ } from './signal/mel-spectrum';
+export { analyseTake, type Take, TakeAnalyser } from './take';
+export { adviceForPhone, chooseTips } from './tips/choose-tips';
 export type * from './types';

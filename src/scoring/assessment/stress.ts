@@ -1,0 +1,36 @@
+import type { Features } from '../model/calibration';
+import { clamp, mean, range } from '../numbers';
+import { isVowel } from '../phonetics/inventory';
+import type { Speech } from '../speech';
+import type { Timing } from './durations';
+import type { PitchTrack } from './pitch-track';
+
+/** For each vowel of a word, the signs that it bore the stress. None uses the dictionary's own mark. */
+export function stressCandidates(
+  speech: Speech,
+  timing: Timing,
+  track: PitchTrack | null,
+): { index: number; features: Features }[] {
+  const vowels = timing.places.filter(({ sound }) => isVowel(sound)).map(({ index }) => index);
+  const heights = vowels.map((index) => track?.meanOver(timing.spans[index]) ?? 0);
+  return vowels.map((index, syllable) => {
+    const span = timing.spans[index];
+    const frames = range(span.start, Math.min(speech.frameCount, Math.max(span.end, span.start + 1)));
+    const isLast = syllable === vowels.length - 1;
+    const move = track ? track.at(span.end) - track.at(span.start) : 0;
+    return {
+      index,
+      features: {
+        model: Math.asinh(mean(frames.map((frame) => speech.stress[frame]))),
+        duration: Math.log(Math.max(1, timing.durations[index])),
+        level: Math.max(-25, ...frames.map((frame) => speech.levelDb[frame])) / 6,
+        height: clamp(heights[syllable], -1.5, 1.5),
+        // The voice may fall or rise from a stressed syllable: what counts is that it moves there.
+        'move after': Math.min(2, Math.abs(isLast ? move : heights[syllable + 1] - heights[syllable])),
+        'fall after': clamp(isLast ? -move : heights[syllable] - heights[syllable + 1], -2, 2),
+        last: Number(isLast),
+        first: Number(syllable === 0),
+      },
+    };
+  });
+}
