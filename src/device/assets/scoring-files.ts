@@ -1,14 +1,10 @@
+import model from '@assets/scoring/model.bin';
+import de from '@assets/scoring/references-de.bin';
+import en from '@assets/scoring/references-en.bin';
+import fr from '@assets/scoring/references-fr.bin';
+import ja from '@assets/scoring/references-ja.bin';
 import type { LanguageCode } from '@/scoring';
 import type { AssetModule } from './types';
 
-const files = require.context('../../../assets/scoring', false, /\.bin$/);
-const file = (name: string): AssetModule => (files.keys().includes(`./${name}`) ? files(`./${name}`) : name);
-
-export const MODEL_FILE: AssetModule = file('model.bin');
-
-export const REFERENCE_FILES: Record<LanguageCode, AssetModule> = {
-  en: file('references-en.bin'),
-  fr: file('references-fr.bin'),
-  ja: file('references-ja.bin'),
-  de: file('references-de.bin'),
-};
+export const MODEL_FILE: AssetModule = model;
+export const REFERENCE_FILES: Record<LanguageCode, AssetModule> = { en, fr, ja, de };
