@@ -1,7 +1,7 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { type Depth, fixture, scratchFolder, wavOf } from '../score/testing';
@@ -9,7 +9,7 @@ import { readAudio } from './read-audio';
 
 const folder = scratchFolder();
 const TONE = Float32Array.from({ length: 20_000 }, (_, at) => 0.5 * Math.sin(at / 9));
-const ENCODED = ['ship.flac', 'ship.mp3', 'ship.ogg', 'ship.opus', 'ship.m4a'];
+const ENCODED = ['sheep.flac', 'sheep.mp3', 'sheep.ogg', 'sheep.opus', 'sheep.m4a'];
 
 function saved(bytes: Uint8Array | string, name = 'take.wav') {
   writeFileSync(join(folder, name), bytes);
@@ -35,8 +35,8 @@ test('a voice on one channel of six keeps its level, and one out of phase is not
 });
 
 test('the format is told by the content, not the name', async () => {
-  const { samples } = await readAudio(saved(readFileSync(fixture('ship.m4a')), 'memo.wav'));
-  expect(samples).toEqual((await readAudio(fixture('ship.m4a'))).samples);
+  const { samples } = await readAudio(saved(readFileSync(fixture('sheep.m4a')), 'memo.wav'));
+  expect(samples).toEqual((await readAudio(fixture('sheep.m4a'))).samples);
 });
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
   ['a header alone', () => saved(wavOf([new Float32Array()], 16_000)), 'it holds no sound'],
   ['a rate of 1 Hz', () => saved(wavOf([TONE], 1)), 'its sample rate, 1 Hz'],
   ['NaN', () => saved(wavOf([Float32Array.of(0, NaN)], 16_000, 'float')), 'not a number'],
-  ['half an M4A', () => saved(readFileSync(fixture('ship.m4a')).subarray(0, 3000)), 'it is damaged'],
+  ['half an M4A', () => saved(readFileSync(fixture('sheep.m4a')).subarray(0, 3000)), 'it is damaged'],
   ['a missing file', () => join(folder, 'missing.wav'), 'missing.wav: no such file or directory'],
   ['a folder', () => folder, 'directory'],
   ['a long M4A', () => fixture('long.m4a'), 'longer than 30 seconds'],

@@ -52,10 +52,10 @@ function checkScoring(command: string, cwd: string): void {
   assert.equal(run('--version').stdout.trim(), version);
   assert.match(run('--help').stdout, /score/);
   assert.equal(run('--no-such-option').status, 2);
-  assert.equal(run('score', 'missing.wav', '--language', 'en', '--text', 'ship').status, 1);
+  assert.equal(run('score', 'missing.wav', '--language', 'en', '--text', 'sheep').status, 1);
 
-  copyFileSync(join(PROJECT_ROOT, 'tools/score/fixtures/ship.m4a'), join(cwd, 'memo.m4a'));
-  const { status, stdout } = run('score', 'memo.m4a', '--language', 'en', '--text', 'ship');
+  copyFileSync(join(PROJECT_ROOT, 'tools/score/fixtures/sheep.m4a'), join(cwd, 'memo.m4a'));
+  const { status, stdout } = run('score', 'memo.m4a', '--language', 'en', '--text', 'sheep');
   assert.equal(status, 0);
   assert.match(stdout, /Total +\d+/);
 }

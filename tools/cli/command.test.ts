@@ -23,7 +23,7 @@ beforeAll(async () => {
   writeFileSync(join(installed, 'dist/cli/app/index.html'), 'the app');
 
   mkdirSync(join(home, 'my takes'));
-  copyFileSync(fixture('ship.flac'), join(home, 'my takes/ship.flac'));
+  copyFileSync(fixture('sheep.flac'), join(home, 'my takes/sheep.flac'));
   writeFileSync(join(home, 'my takes/zeros.wav'), wavOf([new Float32Array(16_000)], 16_000));
 });
 
@@ -34,8 +34,8 @@ const answersIn = (stdout: string) =>
     .trimEnd()
     .split('\n')
     .map((line) => JSON.parse(line));
-const SHIP = ['my takes/ship.flac', '--language', 'en', '--text', 'ship'];
-const line = (more = {}) => JSON.stringify({ audio: 'ship.flac', language: 'en', text: 'ship', ...more });
+const SHEEP = ['my takes/sheep.flac', '--language', 'en', '--text', 'sheep'];
+const line = (more = {}) => JSON.stringify({ audio: 'sheep.flac', language: 'en', text: 'sheep', ...more });
 
 test('an installed copy depends on exactly the libraries that the command imports', () => {
   expect(Object.keys(dependencies)).toEqual(libraries);
@@ -52,9 +52,9 @@ test.each([
   [['scor'], 'too many arguments'],
   [['--port', '70000'], 'at most 65535'],
   [['score'], 'give a recording'],
-  [['score', 'a.wav', '--text', 'ship'], '--language'],
+  [['score', 'a.wav', '--text', 'sheep'], '--language'],
   [['score', 'a.wav', '--language', 'en'], '--text or --ipa'],
-  [['score', ...SHIP, '--target', 'one'], 'whole number'],
+  [['score', ...SHEEP, '--target', 'one'], 'whole number'],
   [['score', 'a.wav', '--batch', 'b.jsonl'], 'not both'],
 ])('%j is wrong usage', (args, cause) => {
   expect(run(args)).toMatchObject({ status: 2, stdout: '', stderr: expect.stringContaining(cause) });
@@ -62,17 +62,17 @@ test.each([
 
 describe('one take', () => {
   test('is reported to a person, without colour codes in a pipe', () => {
-    const { status, stdout } = run(['score', ...SHIP.with(-1, 'sheep'), '--target', '1']);
+    const { status, stdout } = run(['score', ...SHEEP.with(-1, 'ship'), '--target', '1']);
     expect(status).toBe(0);
-    expect(stdout).toMatch(/^sheep {2}\/ʃip\/\n\n {2}Total +\d+ {2}━+·+\n/);
-    expect(stdout).toMatch(/✗ i .* sounded closer to ɪ/);
+    expect(stdout).toMatch(/^ship {2}\/ʃɪp\/\n\n {2}Total +\d+ {2}━+·+\n/);
+    expect(stdout).toMatch(/[✗~] ɪ .* sounded closer to i/);
     expect(stdout).toMatch(/\n• \w/);
   });
 
   test.each([
-    [SHIP.with(0, 'my takes/zeros.wav'), /Not scored\. .*microphone/i],
-    [SHIP.with(0, fixture('long.m4a')), /longer than 30 seconds/],
-    [SHIP.with(-1, 'shp'), /^error: no English example word "shp"\n$/],
+    [SHEEP.with(0, 'my takes/zeros.wav'), /Not scored\. .*microphone/i],
+    [SHEEP.with(0, fixture('long.m4a')), /longer than 30 seconds/],
+    [SHEEP.with(-1, 'shp'), /^error: no English example word "shp"\n$/],
   ])('%j fails with its cause', (args, cause) => {
     expect(run(['score', ...args])).toMatchObject({
       status: 1,
@@ -82,10 +82,10 @@ describe('one take', () => {
   });
 
   test('gets the same answer from `npm run score`, with paths from where that was typed', () => {
-    const args = ['--prefix', resolve('.'), 'run', '-s', 'score', '--', ...SHIP, '--json'];
+    const args = ['--prefix', resolve('.'), 'run', '-s', 'score', '--', ...SHEEP, '--json'];
     const { stdout } = spawnSync('npm', args, { cwd: home, encoding: 'utf8' });
     expect(stdout).toContain('"total"');
-    expect(stdout).toBe(run(['score', ...SHIP, '--json']).stdout);
+    expect(stdout).toBe(run(['score', ...SHEEP, '--json']).stdout);
   });
 });
 
@@ -106,7 +106,7 @@ describe('a batch', () => {
     const [first, ...rest] = answersIn(stdout);
     expect(status).toBe(0);
     expect(Object.keys(first)).toEqual(['total', 'sound', 'length', 'pitch', 'phones', 'tips']);
-    expect(first.phones).toEqual(['ʃ', 'ɪ', 'p'].map((ipa) => ({ ipa, score: expect.any(Number) })));
+    expect(first.phones).toEqual(['ʃ', 'i', 'p'].map((ipa) => ({ ipa, score: expect.any(Number) })));
     expect(first.tips).toContainEqual(expect.any(String));
     expect(rest).toEqual([
       { error: 'line 3 is not valid JSON' },

@@ -1,13 +1,5 @@
 import { excerptOf } from '@/device/playback/clip';
-import {
-  analyseTake,
-  assess,
-  PASS_SCORE,
-  type PhoneModel,
-  PRAISE_SCORE,
-  type Prompt,
-  SAMPLE_RATE_HZ,
-} from '@/scoring';
+import { analyseTake, assess, type PhoneModel, PRAISE_SCORE, type Prompt, SAMPLE_RATE_HZ } from '@/scoring';
 import { resample } from '@/scoring/signal/resampler';
 
 import { withSilence } from '../audio/degrade';
@@ -22,6 +14,8 @@ export interface Span {
 const KEPT_SILENCE_MS = 180;
 const SOUND_FROM = 10 ** (-30 / 20);
 const STEP_MS = 60;
+/** A sound score above this is the word, and not another. */
+const RECOGNISABLE = 60;
 /** Around each excerpt, so that the shortest word is long enough to be scored. */
 const PADDING_MS = 200;
 
@@ -52,7 +46,7 @@ export function locateWord(audio: Audio, listed: Span, prompt: Prompt, model: Ph
     const tried = { startMs: listed.startMs + trimMs, endMs: listed.endMs + trimMs };
     const excerpt = withSilence(excerptOf({ samples, sampleRateHz }, tried).samples, PADDING_MS, PADDING_MS);
     const heard = assess(analyseTake(model, prompt.language, excerpt, sampleRateHz), prompt);
-    if (heard.isErr() || heard.value.sound <= (best?.score ?? PASS_SCORE - 1)) continue;
+    if (heard.isErr() || heard.value.sound <= (best?.score ?? RECOGNISABLE)) continue;
 
     const { sound, phones } = heard.value;
     const middleMs = tried.startMs - PADDING_MS + (phones[0].startMs + phones[phones.length - 1].endMs) / 2;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
@@ -9,6 +10,7 @@ import { withSilence } from '../audio/degrade';
 import { readAudio } from '../audio/read-audio';
 import { readClip } from '../corpus/corpus';
 import { clipOf, CLIPS_FOLDER } from '../e2e/clips';
+import type { ScoredAnswer } from '../score/answer';
 import { RequestScorer } from '../score/request-scorer';
 import { scratchFolder, wavOf } from '../score/testing';
 import { sha256Of } from './checksum';
@@ -46,7 +48,7 @@ async function serve(replies: Record<string, (Uint8Array | number)[]>) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
-  return { server, asked, url: `http://127.0.0.1:${(server.address() as any).port}` };
+  return { server, asked, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
 }
 
 const untrimmed = async (wordId: string, beforeMs: number) =>
@@ -61,8 +63,8 @@ async function expectToHold(wordId: string) {
   expect(Math.abs((1000 * samples.length) / sampleRateHz - (await listingOf(wordId)).endMs)).toBeLessThan(
     120,
   );
-  const answer: any = await new RequestScorer(folder).score({ audio: 'clip.mp3', language, text });
-  expect(answer.total).toBeGreaterThanOrEqual(70);
+  const answer = await new RequestScorer(folder).score({ audio: 'clip.mp3', language, text });
+  expect((answer as ScoredAnswer).total).toBeGreaterThanOrEqual(70);
 }
 
 test('only licences that suit an app store are taken', () => {
@@ -74,11 +76,11 @@ test('only licences that suit an app store are taken', () => {
 test('from a corpus: packs and credits what may ship, and --remove takes away only that', async () => {
   const { status, output } = await voices(
     {
-      'en.ship': [
-        await listingOf('en.ship'),
-        await listingOf('en.ship', { licence: 'GPL-3.0+', credit: 'Copyleft' }),
+      'en.sheep': [
+        await listingOf('en.sheep'),
+        await listingOf('en.sheep', { licence: 'GPL-3.0+', credit: 'Copyleft' }),
       ],
-      'en.sheep': [await listingOf('en.sheep')],
+      'en.dinner': [await listingOf('en.dinner')],
       'fr.rue': [
         await listingOf('fr.rue', { origin: 'debian:sounds' }),
         await listingOf('fr.rue', { origin: 'owner/voices@0123456789ab' }),
@@ -93,8 +95,8 @@ test('from a corpus: packs and credits what may ship, and --remove takes away on
   );
   expect(output).toContain('3/3');
   expect(status).toBe(0);
-  await expectToHold('en.ship');
   await expectToHold('en.sheep');
+  await expectToHold('en.dinner');
   expect(readJson('out/voices-ja.json')['ja.kasa']).toMatchObject([{ showsAccent: false }]);
   expect(readFileSync(at('out/prepared-voices.js'), 'utf8')).not.toMatch(/Copyleft|voices-fr/);
 
@@ -104,25 +106,25 @@ test('from a corpus: packs and credits what may ship, and --remove takes away on
 });
 
 test('a corpus file with another checksum is refused, and earlier voices stay', async () => {
-  await voices({ 'en.ship': [await listingOf('en.ship')] }, '--corpus', CLIPS_FOLDER);
-  const swapped = await listingOf('en.ship', { path: 'en.sheep.wav' });
-  expect(await voices({ 'en.ship': [swapped] }, '--corpus', CLIPS_FOLDER)).toEqual({
+  await voices({ 'en.sheep': [await listingOf('en.sheep')] }, '--corpus', CLIPS_FOLDER);
+  const swapped = await listingOf('en.sheep', { path: 'en.dinner.wav' });
+  expect(await voices({ 'en.sheep': [swapped] }, '--corpus', CLIPS_FOLDER)).toEqual({
     status: 1,
     output: expect.stringContaining('its checksum is not the listed one'),
   });
-  await expectToHold('en.ship');
+  await expectToHold('en.sheep');
 });
 
 test('from origins: finds the word in the original, retries, resumes and notices a changed file', async () => {
-  const original = await untrimmed('en.ship', 1300);
-  const name = '船【ship】 #1.wav';
-  const { url, asked } = await serve({ [name]: [503, original, await untrimmed('en.ship', 200)] });
+  const original = await untrimmed('en.sheep', 1300);
+  const name = '羊【sheep】 #1.wav';
+  const { url, asked } = await serve({ [name]: [503, original, await untrimmed('en.sheep', 200)] });
   const sources = {
-    'en.ship': [await listingOf('en.ship', { origin: `owner/voices@0123456789ab:${name}` })],
+    'en.sheep': [await listingOf('en.sheep', { origin: `owner/voices@0123456789ab:${name}` })],
   };
 
   expect(await voices(sources, '--server', url)).toMatchObject({ status: 0 });
-  await expectToHold('en.ship');
+  await expectToHold('en.sheep');
   expect(Object.values(readJson('checksums.json'))).toEqual([sha256Of(original)]);
 
   expect(await voices(sources, '--server', url)).toMatchObject({ status: 0 });
@@ -137,18 +139,18 @@ test('from origins: finds the word in the original, retries, resumes and notices
 
 test('a download that is missing, not audio or another word is left out, with no checksum recorded', async () => {
   const { url } = await serve({
-    'en.ship.wav': [await untrimmed('en.ship', 0)],
-    'en.sheep.wav': [await untrimmed('ja.kasa', 300)],
+    'en.sheep.wav': [await untrimmed('en.sheep', 0)],
+    'en.dinner.wav': [await untrimmed('ja.kasa', 300)],
     'fr.rue.wav': [Buffer.from('<html>Sign in</html>')],
   });
-  const ids = ['en.ship', 'en.sheep', 'fr.rue', 'fr.roue'];
+  const ids = ['en.sheep', 'en.dinner', 'fr.rue', 'fr.roue'];
   const sources = Object.fromEntries(await Promise.all(ids.map(async (id) => [id, [await listingOf(id)]])));
   const { status, output } = await voices(sources, '--server', url);
-  expect(output).toMatch(/en\.sheep .* does not hear the word/);
+  expect(output).toMatch(/en\.dinner .* does not hear the word/);
   expect(output).toMatch(/fr\.rue .* is not audio/);
   expect(output).toMatch(/fr\.roue .* answered 404/);
   expect(status).toBe(1);
-  expect(Object.keys(readJson('out/voices-en.json'))).toEqual(['en.ship']);
+  expect(Object.keys(readJson('out/voices-en.json'))).toEqual(['en.sheep']);
   expect(Object.keys(readJson('checksums.json'))).toHaveLength(1);
 });
 
@@ -156,7 +158,7 @@ test('a server that has stopped answering is given up on', async () => {
   const { server, url } = await serve({});
   server.removeAllListeners('request').on('request', ({ socket }) => socket.destroy());
   const { status, output } = await voices(
-    { 'en.ship': Array(8).fill(await listingOf('en.ship')) },
+    { 'en.sheep': Array(8).fill(await listingOf('en.sheep')) },
     '--server',
     url,
   );
