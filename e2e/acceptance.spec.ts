@@ -1,4 +1,6 @@
-import { ALL_VOICES, clipOf, expect, silence, test } from './support';
+import { symbolById } from '@/catalogue';
+import { ALL_VOICES, expect, silence, test } from './support';
+import { attemptOf, startWith, storedRecordings } from './support/stored-data';
 
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
@@ -57,8 +59,9 @@ test.describe(() => {
     await expect(app.text('Install a German voice in system settings')).toBeVisible();
     await expect(app.text('No offline voice installed')).toBeVisible();
     await expect(app.button('Listen to the sound')).toBeDisabled();
-    await expect(app.button(/^Play Licht/)).toBeDisabled();
-    await expect(page.getByRole('button', { name: /^Play /, disabled: false })).toHaveCount(0);
+    for (const { word } of symbolById('de.ich')!.examples) {
+      await expect(app.button(`Play ${word.text}, ${word.meaning}`)).toBeDisabled();
+    }
     expect(await speech.spoken()).toEqual([]);
   });
 });
@@ -129,7 +132,7 @@ test('8. Favourites', async ({ app, page }) => {
 });
 
 test('9. Deleting attempts', async ({ app, page }) => {
-  await app.importScores('en.ih.ship', [80, 60]);
+  await startWith(page, [attemptOf({ total: 80 }), attemptOf({ total: 60 })]);
   const expectBest = async (score: number) => {
     await app.open('Learn');
     await page.getByTestId('language-en').click();
@@ -166,7 +169,7 @@ test('10. Reset one language', async ({ app, page }) => {
   await expect(page.getByRole('group', { name: `${english} average best` })).toBeVisible();
   await app.open('Favourites');
   await expect(page.getByTestId('favourite-ja.a')).toBeVisible();
-  expect(await app.recordingCount()).toBe(1);
+  expect(await storedRecordings(page)).toEqual([expect.stringMatching(/^en\//)]);
 });
 
 test('11. Recordings off', async ({ app, page }) => {
@@ -181,5 +184,5 @@ test('11. Recordings off', async ({ app, page }) => {
   await app.openProgress('English');
   await expect(app.attempts).toHaveCount(1);
   await expect(app.button('Play my ship')).toHaveCount(0);
-  expect(await app.recordingCount()).toBe(0);
+  expect(await storedRecordings(page)).toEqual([]);
 });

@@ -1,7 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { exportBackup } from '@/storage/backup/export';
-import { TestDevice } from '@/storage/testing/device';
-import { example, takeOf } from '@/storage/testing/samples';
+import { example } from '@/storage/testing/samples';
 import { clipOf } from '../../tools/e2e/clips';
 import type { Microphone, Recording } from './microphone';
 
@@ -56,26 +54,6 @@ export class App {
     );
   }
 
-  /** Gives the app attempts with exact totals, through a backup made on another device. */
-  async importScores(exampleId: string, totals: number[]) {
-    const device = new TestDevice();
-    device.time = new Date(Date.now() - 60_000);
-    const storage = await device.launch();
-    for (const total of totals)
-      await storage.savePractice(example(exampleId), takeOf(example(exampleId), total));
-    const pieces: string[] = [];
-    await exportBackup(storage, (text) => pieces.push(text), { withRecordings: true });
-    await device.dispose();
-
-    await this.page.goto('/settings');
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.button(/^Import a backup/).click();
-    await (
-      await chooser
-    ).setFiles({ name: 'backup', mimeType: 'text/plain', buffer: Buffer.from(pieces.join('')) });
-    await expect(this.text(`${totals.length} attempts`)).toBeVisible();
-  }
-
   async closeResult() {
     await this.result.getByRole('button', { name: 'Close' }).click();
     await expect(this.result).toBeHidden();
@@ -94,20 +72,6 @@ export class App {
     await this.page.mouse.down();
     await this.page.mouse.move(x + width - 220, y + height / 2, { steps: 12 });
     await this.page.mouse.up();
-  }
-
-  /** How many audio files the browser holds. */
-  recordingCount(): Promise<number> {
-    return this.page.evaluate(async () => {
-      const name = 'phonetic-trainer-recordings';
-      if (!(await indexedDB.databases()).some((database) => database.name === name)) return 0;
-      const resultOf = <T>(request: IDBRequest<T>) =>
-        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await resultOf(indexedDB.open(name));
-      return resultOf(database.transaction('files').objectStore('files').count()).finally(() =>
-        database.close(),
-      );
-    });
   }
 
   /** Waits until the service worker has stored the whole app. Needs `serviceWorkers: 'allow'`. */
