@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useStyles } from './theme';
-import { type Colours, CORNER, space, type Tone } from './tokens';
+import { type Colours, CORNER, FONTS, space, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
 export type ButtonKind = 'primary' | 'outline' | 'plain' | 'danger';
@@ -39,7 +39,12 @@ export function Button({
       {...props}
     >
       {icon && <Icon name={icon} size={20} tone={TONES[kind]} />}
-      <Text variant="strong" tone={TONES[kind]} align="center">
+      <Text
+        variant="strong"
+        tone={TONES[kind]}
+        align="center"
+        style={kind === 'plain' && !icon && styles.link}
+      >
         {label}
       </Text>
     </Touchable>
@@ -82,6 +87,8 @@ const makeStyles = (colours: Colours) =>
     outline: { borderWidth: 1, borderColor: colours.ink },
     danger: { borderWidth: 1, borderColor: colours.rubric },
     plain: { minHeight: 44, paddingHorizontal: space(2) },
+    // With no frame and no icon, bold words would read as a heading.
+    link: { fontFamily: FONTS.regular, textDecorationLine: 'underline' },
     icon: { alignItems: 'center', borderRadius: CORNER },
     disabled: { opacity: 0.38 },
   });

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Colours, space, Text, useStyles } from '@/ui';
 
-import { describeAccent, type Mora } from './morae';
+import { describeAccent, type KanaMora } from './morae';
 
 const MORA_WIDTH = 48;
 const STROKE = 2;
 const MANY_MORAE = 5;
 
 interface AccentPatternProps {
-  morae: readonly Mora[];
+  morae: readonly KanaMora[];
   /** Spreads the morae evenly over the width, as the axis of a pitch curve. */
   fill?: boolean;
 }

@@ -20,11 +20,16 @@ export function MissingVoiceNotice({ language }: { language: LanguageCode }): Re
   }, [missing, language]);
   if (!missing) return null;
   return (
-    <Row justify="space-between" wrap>
+    <Row gap={1} wrap>
       <Text variant="gloss" tone="rubric">
         No offline voice installed
       </Text>
-      <Button kind="plain" label="How to add one" onPress={() => setExplaining(true)} />
+      <Button
+        kind="plain"
+        label="Add one"
+        spoken="Add one: how to install a voice"
+        onPress={() => setExplaining(true)}
+      />
       <Dialog
         visible={explaining}
         title={`Adding a voice for ${LANGUAGE_NAMES[language]}`}

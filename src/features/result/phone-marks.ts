@@ -24,11 +24,11 @@ export function markPhone({ phones, faults }: Assessment, index: number): PhoneM
   return note ? { verdict: verdict === 'good' ? 'close' : verdict, note } : { verdict };
 }
 
-/** The most important mistake whose sound is known, which a mouth diagram can show. */
+/** The most important mistake where the sound heard instead is known. */
 export function firstSubstitution({ phones, faults }: Assessment): number | null {
   if (faults.some(({ kind }) => kind === 'other-word')) return null;
   for (const fault of faults) {
-    if (fault.kind === 'sound' && phones[fault.index].heard) return fault.index;
+    if ('index' in fault && phones[fault.index].heard) return fault.index;
   }
   return null;
 }

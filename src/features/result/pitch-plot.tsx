@@ -29,7 +29,7 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
   const pathOf = (curve: (number | null)[]): string =>
     line<number | null>()
       .defined((pitch) => pitch !== null)
-      .x((_, index) => width * evenlySpaced(index / (curve.length - 1), ends))
+      .x((_, index) => width * evenlySpaced((index + 0.5) / curve.length, ends))
       .y((pitch) => HEIGHT / 2 - Math.max(-1, Math.min(1, pitch ?? 0)) * (HEIGHT / 2 - INSET))
       .curve(curveMonotoneX)(curve) ?? '';
 

@@ -22,7 +22,7 @@ import { SymbolGlyph } from './symbol-glyph';
 
 const MIN_TILE_WIDTH = 80;
 const MAX_COLUMNS = 6;
-const KANA_SHOWN = 4;
+const KANA_SHOWN = 2;
 
 export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactElement {
   const styles = useStyles(makeStyles);
@@ -59,7 +59,7 @@ function SymbolTile({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
   const styles = useStyles(makeStyles);
   const best = useSymbolStats(symbol.id)?.bestScore ?? null;
   const favourite = useIsFavourite(symbol.id);
-  const key = symbol.kana?.slice(0, KANA_SHOWN).join('') ?? symbol.examples[0].word.text;
+  const key = symbol.kana?.slice(0, KANA_SHOWN).join(' ') ?? symbol.examples[0].word.text;
   const standing = best === null ? 'not practised' : `best score ${best}`;
   return (
     <Touchable
