@@ -57,7 +57,7 @@ export class Timing {
   }
 
   /** The natural log of how much slower than usual the speaker is, judged by the other phones. */
-  slownessWithout(index: number): number {
+  private slownessWithout(index: number): number {
     return (sum(this.excesses) - this.excesses[index]) / (this.excesses.length - 0.5);
   }
 

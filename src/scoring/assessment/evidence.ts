@@ -90,7 +90,6 @@ export function lengthFeatures(
   return {
     [name]: 1,
     [`${name} excess`]: clamp(timing.excess(index, quality), -0.7, 1.4),
-    [`${name} slowness`]: timing.slownessWithout(index),
     [`${name} sequence`]: Math.asinh(alignment.longOverShort(slot, quality) / 3),
   };
 }

@@ -1,19 +1,20 @@
-/** A fully connected layer with 8-bit weights. The number of outputs is a multiple of four. */
+/** A fully connected layer with 8-bit weights. The number of outputs is a multiple of OUTPUT_GROUP. */
 export interface DenseLayer {
-  /** By output, then input. */
+  /** In the order of use: by group of outputs, then input, then output within the group. */
   weights: Int8Array;
   /** What one step of an output's weights is worth. */
   scales: Float32Array;
   biases: Float32Array;
 }
 
+export const OUTPUT_GROUP = 8;
 export const BATCH_FRAMES = 8;
 export const MAX_INPUTS = 160;
 
 /*
  * Hermes has no JIT, so a layer's time is the number of operations interpreted. Two things cut it to a quarter:
  * two frames' inputs are rounded to whole numbers and packed in one double, so one multiplication serves both;
- * and sixteen sums are kept in locals, so each value read is used four times.
+ * and 32 sums are kept in locals, so each value read is used several times.
  * All sums are exact, so the result does not depend on how frames are grouped.
  */
 const UPPER = 2 ** 26;
@@ -49,22 +50,26 @@ function packInputs(inputs: Float32Array, start: number, size: number, frames: n
 
 // prettier-ignore
 function multiply(weights: Int8Array, x: Float64Array, y: Float64Array, size: number, outputs: number): void {
-  for (let output = 0, at = 0; output < outputs; output += 4) {
+  for (let output = 0, k = 0, at = 0; output < outputs; output += OUTPUT_GROUP) {
     let a0 = 0, a1 = 0, a2 = 0, a3 = 0, b0 = 0, b1 = 0, b2 = 0, b3 = 0;
     let c0 = 0, c1 = 0, c2 = 0, c3 = 0, d0 = 0, d1 = 0, d2 = 0, d3 = 0;
-    for (let i = 0, k = output * size, end = k + size; k < end; k++) {
+    let e0 = 0, e1 = 0, e2 = 0, e3 = 0, f0 = 0, f1 = 0, f2 = 0, f3 = 0;
+    let g0 = 0, g1 = 0, g2 = 0, g3 = 0, h0 = 0, h1 = 0, h2 = 0, h3 = 0;
+    for (let i = 0, end = size * PAIRS; i < end; ) {
       const x0 = +x[i++], x1 = +x[i++], x2 = +x[i++], x3 = +x[i++];
-      let row = k;
-      const a = +weights[row], b = +weights[row += size], c = +weights[row += size], d = +weights[row + size];
-      a0 += a * x0; a1 += a * x1; a2 += a * x2; a3 += a * x3;
-      b0 += b * x0; b1 += b * x1; b2 += b * x2; b3 += b * x3;
-      c0 += c * x0; c1 += c * x1; c2 += c * x2; c3 += c * x3;
-      d0 += d * x0; d1 += d * x1; d2 += d * x2; d3 += d * x3;
+      const a = +weights[k++]; a0 += a * x0; a1 += a * x1; a2 += a * x2; a3 += a * x3;
+      const b = +weights[k++]; b0 += b * x0; b1 += b * x1; b2 += b * x2; b3 += b * x3;
+      const c = +weights[k++]; c0 += c * x0; c1 += c * x1; c2 += c * x2; c3 += c * x3;
+      const d = +weights[k++]; d0 += d * x0; d1 += d * x1; d2 += d * x2; d3 += d * x3;
+      const e = +weights[k++]; e0 += e * x0; e1 += e * x1; e2 += e * x2; e3 += e * x3;
+      const f = +weights[k++]; f0 += f * x0; f1 += f * x1; f2 += f * x2; f3 += f * x3;
+      const g = +weights[k++]; g0 += g * x0; g1 += g * x1; g2 += g * x2; g3 += g * x3;
+      const h = +weights[k++]; h0 += h * x0; h1 += h * x1; h2 += h * x2; h3 += h * x3;
     }
-    y[at++] = a0; y[at++] = a1; y[at++] = a2; y[at++] = a3;
-    y[at++] = b0; y[at++] = b1; y[at++] = b2; y[at++] = b3;
-    y[at++] = c0; y[at++] = c1; y[at++] = c2; y[at++] = c3;
-    y[at++] = d0; y[at++] = d1; y[at++] = d2; y[at++] = d3;
+    y[at++] = a0; y[at++] = a1; y[at++] = a2; y[at++] = a3; y[at++] = b0; y[at++] = b1; y[at++] = b2; y[at++] = b3;
+    y[at++] = c0; y[at++] = c1; y[at++] = c2; y[at++] = c3; y[at++] = d0; y[at++] = d1; y[at++] = d2; y[at++] = d3;
+    y[at++] = e0; y[at++] = e1; y[at++] = e2; y[at++] = e3; y[at++] = f0; y[at++] = f1; y[at++] = f2; y[at++] = f3;
+    y[at++] = g0; y[at++] = g1; y[at++] = g2; y[at++] = g3; y[at++] = h0; y[at++] = h1; y[at++] = h2; y[at++] = h3;
   }
 }
 

@@ -5,7 +5,7 @@ import { LANGUAGE_CODES, withoutLength } from '../phonetics/inventory';
 import { soundsOf } from '../phonetics/sounds';
 import { float32Bytes, int8Bytes, readAsset } from './binary-asset';
 import { calibrationSchema } from './calibration';
-import { type DenseLayer, MAX_INPUTS } from './dense';
+import { type DenseLayer, MAX_INPUTS, OUTPUT_GROUP } from './dense';
 import { BLOCK_TAPS, FRAME_INPUTS, STEM_TAPS } from './network';
 
 export const MODEL_FORMAT = 1;
@@ -15,7 +15,7 @@ const finite = float32Bytes.refine((values) => values.every(Number.isFinite));
 const denseSchema = z.object({ weights: int8Bytes, scales: finite, biases: finite });
 
 const readsInputs = ({ weights, scales, biases }: DenseLayer, inputs: number): boolean =>
-  biases.length % 4 === 0 && scales.length === biases.length && weights.length === biases.length * inputs;
+  biases.length % OUTPUT_GROUP === 0 && scales.length === biases.length && weights.length === biases.length * inputs;
 
 const partsSchema = z.object({
   format: z.literal(MODEL_FORMAT),
