@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { clipOf, expect, test } from './support';
+import { attemptOf, startWith } from './support/stored-data';
 
 const sideView = (page: Page | Locator) => page.getByRole('img', { name: /^Side view of the mouth/ });
 const tongueOf = (view: Locator) => view.locator('path[stroke-width="2.2"]:not([stroke-dasharray])').first();
@@ -77,18 +78,12 @@ test.describe('charts', () => {
     await expect(page).toHaveURL(/\/symbol\/fr\.y$/);
   });
 
-  test('a practised symbol shows its best score, in figures as well as colour', async ({
-    page,
-    microphone,
-  }) => {
-    await page.goto('/practice/en.ih.ship');
-    await microphone.say(clipOf('en.ship'));
-    const total = (await page.getByTestId('total-score').innerText()).match(/\d+/)![0];
-
+  test('a practised symbol shows its best score, in figures as well as colour', async ({ page }) => {
+    await startWith(page, [attemptOf({ total: 91 }), attemptOf({ total: 60 })]);
     await openChart(page, 'en', 'Vowels');
     const [practised, fresh] = [page.getByTestId('chart-en.ih'), page.getByTestId('chart-en.ae')];
-    await expect(practised).toHaveAccessibleName(new RegExp(`best score ${total}$`));
-    await expect(practised).toContainText(total);
+    await expect(practised).toHaveAccessibleName(/best score 91$/);
+    await expect(practised).toContainText('91');
     await expect(fresh).toHaveAccessibleName(/not practised$/);
     const colourOf = (glyph: Locator) => glyph.evaluate((element) => getComputedStyle(element).color);
     expect(await colourOf(practised.getByText('ɪ'))).not.toBe(await colourOf(fresh.getByText('æ')));

@@ -26,7 +26,7 @@ program
     // Checked last, because the references are rebuilt from the catalogue that was just written.
     failOn(
       languages.flatMap(shippedReferenceProblems),
-      'Rebuild the references, or choose words that have recordings.',
+      'Run "npm run build:references", or choose words that have recordings.',
     );
   })
   .parse();
