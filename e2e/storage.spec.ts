@@ -39,6 +39,25 @@ test.describe('nothing is lost', () => {
     await expect(page.getByRole('button', { name: 'Stop playing' })).toBeVisible();
   });
 
+  test('the browser asks before closing while a score is shown but not yet saved', async ({
+    page,
+    microphone,
+  }) => {
+    await page.goto('/practice/en.ih.ship');
+    await expect(microphone.button).toBeVisible();
+    // As if another tab were in the middle of a long write.
+    await page.evaluate(
+      () => void navigator.locks.request('phonetic-trainer', () => new Promise(() => undefined)),
+    );
+    await microphone.say(clipOf('en.ship'));
+    await expect(page.getByTestId('total-score')).toBeVisible();
+
+    const warning = page.waitForEvent('dialog');
+    await page.close({ runBeforeUnload: true });
+    expect((await warning).type()).toBe('beforeunload');
+    await (await warning).dismiss();
+  });
+
   test('a load that fails overwrites nothing, is reported, and can be retried', async ({ page }) => {
     await startWith(page, scored(80), { favourites: ['en.ih'] });
     const before = await storedRows(page);

@@ -8,10 +8,13 @@ export const RETRY_INTERVAL_MS = 15_000;
 /** Holds what could not be saved, and keeps trying until it is. */
 export class Outbox {
   private readonly attempts = new Set<Attempt>();
+  private savesUnderWay = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly connection: Connection) {
-    connection.host.guardClosing?.(() => connection.store.hasValue(NOTICE.saveFailure));
+    connection.host.guardClosing?.(
+      () => this.savesUnderWay > 0 || connection.store.hasValue(NOTICE.saveFailure),
+    );
   }
 
   private get isEmpty(): boolean {
@@ -19,7 +22,14 @@ export class Outbox {
   }
 
   /** Saves with the audio; failing that, without it; failing that, later. */
-  save({ attempt, wav }: AttemptWithAudio): StorageResult<void> {
+  save(addition: AttemptWithAudio): StorageResult<void> {
+    this.savesUnderWay++;
+    const saving = this.saveNow(addition);
+    void saving.then(() => this.savesUnderWay--);
+    return saving;
+  }
+
+  private saveNow({ attempt, wav }: AttemptWithAudio): StorageResult<void> {
     const { connection } = this;
     const saveWithoutAudio = (): StorageResult<void> => {
       this.attempts.add(attempt);
