@@ -1,11 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { clipOf, expect, type Microphone, test } from './support';
 import { axeFindings } from './support/axe';
+import type { App } from './support/app';
 import { overflowing, setTextScale } from './support/layout';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const result = (page: Page) => page.getByRole('dialog', { name: 'Result' });
 
 const ROUTES = [
   '/',
@@ -30,7 +27,12 @@ const ROUTES = [
 ];
 
 /** Shows every screen, empty and with practice in it, and calls `inspect` on each. */
-async function tour(page: Page, microphone: Microphone, inspect: (screen: string) => Promise<void>) {
+async function tour(
+  page: Page,
+  app: App,
+  microphone: Microphone,
+  inspect: (screen: string) => Promise<void>,
+) {
   const open = async (route: string) => {
     await page.goto(route);
     await page.getByRole('heading', { level: 1 }).waitFor();
@@ -43,21 +45,21 @@ async function tour(page: Page, microphone: Microphone, inspect: (screen: string
 
   await open('/language/ja');
   for (const view of ['Special', 'Vowels', 'Chart', 'Consonants', 'Kana']) {
-    await tab(page, view).click();
+    await app.tab(view).click();
     await inspect(`symbol list: ${view}`);
   }
 
   await open('/symbol/en.ih');
-  await button(page, 'Favourite').click();
-  await button(page, 'Practise').click();
+  await app.button('Favourite').click();
+  await app.button('Practise').click();
   await microphone.say(clipOf('en.sheep'));
   await page.getByTestId('phone-1').click();
   await inspect('result');
-  await button(page, 'Close').click();
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
+  await app.button('Close').click();
+  await app.button('Back').click();
+  await app.button('Back').click();
   for (const name of ['Learn', 'Favourites', 'Progress']) {
-    await tab(page, name).click();
+    await app.tab(name).click();
     await inspect(`${name}, with practice`);
   }
 }
@@ -71,32 +73,38 @@ async function tabTo(page: Page, target: Locator) {
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing serious on any screen in the ${colorScheme} theme`, async ({
+    app,
     page,
     microphone,
   }) => {
     test.slow();
     await page.emulateMedia({ colorScheme });
-    await tour(page, microphone, async (screen) => expect.soft(await axeFindings(page), screen).toEqual([]));
+    await tour(page, app, microphone, async (screen) =>
+      expect.soft(await axeFindings(page), screen).toEqual([]),
+    );
   });
 }
 
 for (const scale of [1, 2]) {
-  test(`nothing leaves a 320 px screen with text at ${scale * 100} %`, async ({ page, microphone }) => {
+  test(`nothing leaves a 320 px screen with text at ${scale * 100} %`, async ({ app, page, microphone }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await setTextScale(page, scale);
     await page.goto('/');
     await expect(page.getByText('General American').first()).toHaveCSS('font-size', `${15 * scale}px`);
-    await tour(page, microphone, async (screen) => expect.soft(await overflowing(page), screen).toEqual([]));
+    await tour(page, app, microphone, async (screen) =>
+      expect.soft(await overflowing(page), screen).toEqual([]),
+    );
   });
 }
 
-test('a tablet keeps the page in a readable column', async ({ page }) => {
+test('a tablet keeps the page in a readable column', async ({ app, page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await page.goto('/symbol/en.ih');
-  expect(await button(page, 'Practise').boundingBox()).toMatchObject({ x: 250, width: 680 });
+  expect(await app.button('Practise').boundingBox()).toMatchObject({ x: 250, width: 680 });
 });
 
 test('the keyboard alone goes from Learn to a score and on to the next word', async ({
+  app,
   page,
   microphone,
 }) => {
@@ -105,26 +113,26 @@ test('the keyboard alone goes from Learn to a score and on to the next word', as
     await page.keyboard.press(key);
   };
   await page.goto('/');
-  await press(button(page, /^English, /));
-  await press(tab(page, 'Consonants'), 'Space');
+  await press(app.button(/^English, /));
+  await press(app.tab('Consonants'), 'Space');
   await expect(page.getByTestId('symbol-en.th')).toBeVisible();
-  await press(tab(page, 'Vowels'));
+  await press(app.tab('Vowels'));
   await press(page.getByTestId('symbol-en.ih'));
-  await press(button(page, 'Practise'));
+  await press(app.button('Practise'));
 
   const durationMs = await microphone.load(clipOf('en.ship'));
   await press(microphone.button);
   await microphone.cue.waitFor();
   await page.waitForTimeout(durationMs);
   await page.keyboard.press('Enter');
-  await expect(result(page).getByTestId('total-score')).toBeInViewport();
+  await expect(app.result.getByTestId('total-score')).toBeInViewport();
 
   // Focus stays in the sheet, however far it is tabbed.
   for (let presses = 0; presses < 25; presses++) {
     await page.keyboard.press('Tab');
-    await expect(result(page).locator(':focus')).toHaveCount(1);
+    await expect(app.result.locator(':focus')).toHaveCount(1);
   }
-  await press(button(page, 'Next word'));
+  await press(app.button('Next word'));
   await expect(page.getByRole('heading', { name: 'sit' })).toBeVisible();
   await expect(microphone.button).toBeFocused();
 });
@@ -143,6 +151,7 @@ test('a slider follows the arrow keys and says its value', async ({ page }) => {
 
 for (const reducedMotion of ['reduce', 'no-preference'] as const) {
   test(`the result opens whole, is announced and closes with Escape (motion: ${reducedMotion})`, async ({
+    app,
     page,
     microphone,
   }) => {
@@ -150,12 +159,12 @@ for (const reducedMotion of ['reduce', 'no-preference'] as const) {
     await page.goto('/practice/en.ih.ship');
     await microphone.say(clipOf('en.ship'));
     await expect(page.getByRole('log')).toContainText(/Score \d+ out of 100\. \S/);
-    await expect(button(page, 'Retry')).toBeInViewport({ ratio: 1 });
-    await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
-    await expect(result(page).getByRole('progressbar')).toHaveCount(3);
-    await expect(result(page).getByRole('slider')).toHaveCount(0);
+    await expect(app.button('Retry')).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Close')).toBeInViewport({ ratio: 1 });
+    await expect(app.result.getByRole('progressbar')).toHaveCount(3);
+    await expect(app.result.getByRole('slider')).toHaveCount(0);
     await page.keyboard.press('Escape');
-    await expect(result(page)).toHaveCount(0);
+    await expect(app.result).toHaveCount(0);
   });
 }
 

@@ -2,72 +2,75 @@ import type { Page } from '@playwright/test';
 import { clipOf, expect, test } from './support';
 import { openTab, startWith } from './support/stored-data';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
-test('Learn remembers the last language after a restart', async ({ page }) => {
+test('Learn remembers the last language after a restart', async ({ app, page }) => {
   await page.goto('/');
   await page.getByTestId('language-de').click();
   await expect(page).toHaveTitle('German – Phonetic Trainer');
-  await button(page, 'Back').click();
+  await app.button('Back').click();
   const german = page.getByRole('button', { name: /^German, .*last used$/ });
   await expect(german).toBeVisible();
   await page.reload();
   await expect(german).toBeVisible();
 });
 
-test('a long press practises a word without playing it, and so does its button', async ({ page, speech }) => {
+test('a long press practises a word without playing it, and so does its button', async ({
+  app,
+  page,
+  speech,
+}) => {
   await page.goto('/symbol/en.ih');
-  await button(page, 'Play fish').click({ delay: 900 });
+  await app.button('Play fish').click({ delay: 900 });
   await expect(heading(page, 'fish')).toBeVisible();
   expect(await speech.spoken()).toEqual([]);
-  await button(page, 'Back').click();
-  await button(page, 'Practise six').click();
+  await app.button('Back').click();
+  await app.button('Practise six').click();
   await expect(heading(page, 'six')).toBeVisible();
 });
 
-test('Review all keeps its place when a star is taken off', async ({ page }) => {
+test('Review all keeps its place when a star is taken off', async ({ app, page }) => {
   await startWith(page, [], { favourites: ['en.ih', 'fr.y', 'de.ich'] });
   await openTab(page, 'Favourites');
-  await button(page, 'Review all').click();
-  await button(page, 'Next favourite').click();
+  await app.button('Review all').click();
+  await app.button('Next favourite').click();
   await expect(heading(page, 'French · 2 of 3')).toBeVisible();
-  await button(page, 'Favourite').click();
-  await button(page, 'Next favourite').click();
+  await app.button('Favourite').click();
+  await app.button('Next favourite').click();
   await expect(heading(page, 'German · 3 of 3')).toBeVisible();
-  await button(page, 'Done').click();
+  await app.button('Done').click();
   await expect(page.getByTestId(/^favourite-/)).toHaveCount(2);
 });
 
-test('a toast does not cover the buttons at the foot of the page', async ({ page }) => {
+test('a toast does not cover the buttons at the foot of the page', async ({ app, page }) => {
   await startWith(page, [], { favourites: ['en.ih', 'fr.y'] });
   await openTab(page, 'Favourites');
   await page
     .getByRole('button', { name: /^Remove/ })
     .first()
     .click();
-  await button(page, 'Undo').waitFor();
+  await app.button('Undo').waitFor();
   const toast = (await page.getByRole('status').boundingBox())!;
-  expect(toast.y + toast.height).toBeLessThan((await button(page, 'Review all').boundingBox())!.y);
+  expect(toast.y + toast.height).toBeLessThan((await app.button('Review all').boundingBox())!.y);
 });
 
-test('changing the word in mid-take drops the take', async ({ page, microphone }) => {
+test('changing the word in mid-take drops the take', async ({ app, page, microphone }) => {
   await page.goto('/practice/en.ih.ship');
   await microphone.load(clipOf('en.ship'));
   await microphone.button.click();
   await microphone.cue.waitFor();
-  await button(page, 'Next example').click();
+  await app.button('Next example').click();
   await microphone.expectClosed();
   await expect(heading(page, 'sit')).toBeVisible();
   await expect(page.getByText('Hold to record')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the result closes when dragged down, or tapped outside', async ({ page, microphone }) => {
+test('the result closes when dragged down, or tapped outside', async ({ app, page, microphone }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/practice/en.ih.ship');
   await microphone.say(clipOf('en.ship'));
-  await expect(button(page, 'Retry')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Retry')).toBeInViewport({ ratio: 1 });
   await page.mouse.move(195, 58);
   await page.mouse.down();
   await page.mouse.move(195, 760, { steps: 12 });
@@ -75,24 +78,24 @@ test('the result closes when dragged down, or tapped outside', async ({ page, mi
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await microphone.say(clipOf('en.ship'));
-  await expect(button(page, 'Retry')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Retry')).toBeInViewport({ ratio: 1 });
   await page.mouse.click(195, 20);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('a symbol that cannot be judged alone says so', async ({ page }) => {
+test('a symbol that cannot be judged alone says so', async ({ app, page }) => {
   await page.goto('/language/en');
   await page.getByRole('tab', { name: 'Special' }).click();
   await page.getByRole('button', { name: /^secondary stress/ }).click();
-  await button(page, 'Practise').click();
+  await app.button('Practise').click();
   await expect(page.getByText('The word is rated as a whole.')).toBeVisible();
 });
 
 for (const route of ['/nowhere', '/language/xx', '/symbol/en.nothing', '/practice/nothing']) {
-  test(`${route} says that there is no such page, and leads back to Learn`, async ({ page }) => {
+  test(`${route} says that there is no such page, and leads back to Learn`, async ({ app, page }) => {
     await page.goto(route);
     await expect(page.getByText('There is no such page')).toBeVisible();
-    await button(page, 'Go to Learn').click();
+    await app.button('Go to Learn').click();
     await expect(page.getByTestId('language-en')).toBeVisible();
   });
 }

@@ -2,12 +2,15 @@ import type { Page } from '@playwright/test';
 import { clipOf, expect, test } from './support';
 import { played, watchPlayback } from './support/playback';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const total = async (page: Page) => Number(await page.getByTestId('total-score').textContent());
 
 test.beforeEach(watchPlayback);
 
-test('tapping a phone gives its advice and plays that part of the take', async ({ page, microphone }) => {
+test('tapping a phone gives its advice and plays that part of the take', async ({
+  app,
+  page,
+  microphone,
+}) => {
   await page.goto('/practice/en.ih.ship');
   await microphone.say(clipOf('en.sheep'));
   const vowel = page.getByTestId('phone-1');
@@ -18,7 +21,7 @@ test('tapping a phone gives its advice and plays that part of the take', async (
   await expect(page.getByText(/^short i, as in ship · \d+$/)).toBeVisible();
   await expect(page.getByTestId('phone-advice')).toContainText('Drop your jaw');
   await expect.poll(() => played(page)).toHaveLength(1);
-  await button(page, 'Play mine').click();
+  await app.button('Play mine').click();
   await expect.poll(() => played(page)).toHaveLength(2);
   const [part, whole] = await played(page);
   expect(part).toBeGreaterThan(0.05);
@@ -26,6 +29,7 @@ test('tapping a phone gives its advice and plays that part of the take', async (
 });
 
 test('a mistake shows the mouth moving to the target, and leads to its drill', async ({
+  app,
   page,
   microphone,
 }) => {
@@ -33,19 +37,23 @@ test('a mistake shows the mouth moving to the target, and leads to its drill', a
   await microphone.say(clipOf('en.sheep'));
   await expect(page.getByRole('img', { name: 'yours: long ee, as in sheep' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'target: short i, as in ship' })).toBeVisible();
-  await button(page, 'Drill these two sounds').click();
+  await app.button('Drill these two sounds').click();
   await expect(page).toHaveURL(/drill\/en\.ih-ee/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('Retry records in one touch, and shows the change since the last try', async ({ page, microphone }) => {
+test('Retry records in one touch, and shows the change since the last try', async ({
+  app,
+  page,
+  microphone,
+}) => {
   await page.goto('/practice/en.ih.ship');
   await microphone.say(clipOf('en.sheep'));
   await expect(page.getByText('First try at this word')).toBeVisible();
   const first = await total(page);
 
   const durationMs = await microphone.load(clipOf('en.ship'));
-  await button(page, 'Retry').click();
+  await app.button('Retry').click();
   await microphone.cue.waitFor();
   await expect(page.getByTestId('level-meter')).toBeVisible();
   await page.waitForTimeout(durationMs);
@@ -54,13 +62,14 @@ test('Retry records in one touch, and shows the change since the last try', asyn
 });
 
 test('Japanese shows the accent before the take, and under the pitch curves after it', async ({
+  app,
   page,
   microphone,
 }) => {
   const pattern = { name: 'Pitch accent: か high, then a fall, さ low' };
   await page.goto('/practice/ja.k.kasa');
   await expect(page.getByRole('img', pattern)).toBeVisible();
-  await button(page, 'Hear the melody as a hum').click();
+  await app.button('Hear the melody as a hum').click();
   await expect.poll(() => played(page)).toHaveLength(1);
 
   await microphone.say(clipOf('ja.kasa'));

@@ -6,7 +6,7 @@ import { Easing, ReduceMotion, useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
-import { Column, Row } from './layout';
+import { Column, Row, Rule } from './layout';
 import { Text } from './text';
 import { useStyles, useTheme } from './theme';
 import { ToastHost } from './toast';
@@ -70,6 +70,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </Row>
+              <Rule />
             </Column>
             <View style={styles.page}>
               <ScrollView contentContainerStyle={styles.content}>
@@ -127,6 +128,6 @@ const makeStyles = (colours: Colours) =>
     sheet: { flex: 1, backgroundColor: colours.sheet },
     headerRow: { marginRight: -space(3) },
     page: { flex: 1 },
-    content: { paddingBottom: space(6) },
+    content: { paddingTop: space(1), paddingBottom: space(6) },
     footer: { paddingTop: space(1), borderTopWidth: 1, borderColor: colours.rule },
   });

@@ -1,34 +1,48 @@
-import { type Assessment, PASS_SCORE } from '@/scoring';
+import type { Assessment } from '@/scoring';
+import { scoreTone } from '@/ui/score-tone';
 
 export type Verdict = 'good' | 'close' | 'off';
-
-const CLOSE_FROM = 50;
 
 /** A proofreader's mark on one phone. */
 export interface PhoneMark {
   verdict: Verdict;
   /** Written under the phone: the sound heard instead, or a word on what was amiss. */
   note?: string;
+  /** The phone that the note names. */
+  named?: string;
 }
 
-export function markPhone({ phones, faults }: Assessment, index: number): PhoneMark {
-  const { score, heard, added, addedBefore } = phones[index];
-  if (heard !== undefined) return { verdict: 'off', note: heard === '' ? 'missing' : `/${heard}/` };
+/** What was heard in another word says nothing about the learner's mouth. */
+export const isOtherWord = ({ faults }: Assessment): boolean =>
+  faults.some(({ kind }) => kind === 'other-word');
 
-  const verdict = score >= PASS_SCORE ? 'good' : score >= CLOSE_FROM ? 'close' : 'off';
-  const has = (kind: string): boolean =>
-    faults.some((fault) => fault.kind === kind && 'index' in fault && fault.index === index);
+function noteOn(assessment: Assessment, index: number): Omit<PhoneMark, 'verdict'> | null {
+  const { heard, added, addedBefore } = assessment.phones[index];
+  if (isOtherWord(assessment)) return null;
+  for (const fault of assessment.faults) {
+    if (fault.kind === 'too-short' && fault.index === index) return { note: 'too short' };
+    if (fault.kind === 'too-long' && fault.index === index) return { note: 'too long' };
+  }
+  if (heard === '') return { note: 'missing' };
+  if (heard) return { note: `/${heard}/`, named: heard };
   const extra = added ?? addedBefore;
-  const note = has('too-short') ? 'short' : has('too-long') ? 'long' : extra && `+ ${extra}`;
+  return extra ? { note: `+ ${extra}`, named: extra } : null;
+}
+
+export function markPhone(assessment: Assessment, index: number): PhoneMark {
+  const { score, heard } = assessment.phones[index];
+  const note = noteOn(assessment, index);
+  const tone = scoreTone(score);
+  if (heard !== undefined || tone === 'rubric') return { verdict: 'off', ...note };
   // The right sound at the wrong length, or with another beside it, earns no tick.
-  return note ? { verdict: verdict === 'good' ? 'close' : verdict, note } : { verdict };
+  return { verdict: note ? 'close' : tone, ...note };
 }
 
 /** The most important mistake where the sound heard instead is known. */
-export function firstSubstitution({ phones, faults }: Assessment): number | null {
-  if (faults.some(({ kind }) => kind === 'other-word')) return null;
-  for (const fault of faults) {
-    if ('index' in fault && phones[fault.index].heard) return fault.index;
+export function firstSubstitution(assessment: Assessment): number | null {
+  if (isOtherWord(assessment)) return null;
+  for (const fault of assessment.faults) {
+    if ('index' in fault && assessment.phones[fault.index].heard) return fault.index;
   }
   return null;
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { type LanguageCode, moraeOf, parseTranscription } from '@/scoring';
 
-import { describeCurve, evenlySpaced, moraEnds, stressedSyllable } from './pitch-axis';
+import { describeCurve, evenlySpaced, moraEnds, stressedSyllable, whereVoiced } from './pitch-axis';
 
 const parse = (ipa: string, language: LanguageCode) => parseTranscription(ipa, language)._unsafeUnwrap();
 
@@ -18,6 +18,10 @@ describe('evenlySpaced', () => {
     expect(evenlySpaced(0, [0, 0.5, 0.9])).toBe(0);
     expect(evenlySpaced(1, [0, 0.5, 0.9])).toBe(1);
   });
+});
+
+it('leaves the native curve out at voiceless phones', () => {
+  expect(whereVoiced([1, 2, 3, 4], [0.25, 0.75, 1], [false, true, false])).toEqual([null, 2, 3, null]);
 });
 
 describe('moraEnds', () => {

@@ -1,5 +1,8 @@
 import { isLong, isVowel, type Phone } from '@/scoring';
 
+/** Each point of a curve stands in the middle of its share of the word. */
+export const alongWord = (point: number, points: number): number => (point + 0.5) / points;
+
 /**
  * Where a point along the word lies on an axis whose cells are equally wide, both from 0 to 1. A short phone
  * then still has room for its label. `ends` holds where each cell ends along the word.
@@ -35,6 +38,17 @@ export function stressedSyllable(phones: readonly Phone[]): { first: number; las
   if (next < 0) return { first, last: phones.length - 1 };
   // Where no mark says where the next syllable starts, it takes one consonant.
   return { first, last: Math.max(vowel, phones[next].lead === '' ? next - 2 : next - 1) };
+}
+
+/** The curve with gaps at voiceless phones, where there is no pitch to copy. */
+export function whereVoiced(
+  curve: readonly number[],
+  phoneEnds: readonly number[],
+  voiced: readonly boolean[],
+): (number | null)[] {
+  return curve.map((pitch, point) =>
+    voiced[phoneEnds.findIndex((end) => alongWord(point, curve.length) <= end)] ? pitch : null,
+  );
 }
 
 /** A curve in words: "falls", "rises then falls". */

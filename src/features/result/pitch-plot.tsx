@@ -3,13 +3,20 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import type { Word } from '@/catalogue';
+import { symbolsForPhone, type Word } from '@/catalogue';
 import { AccentPattern, accentPatternOf } from '@/features/accent';
 import { hum } from '@/features/playback';
 import type { PitchCurves } from '@/scoring';
 import { Button, FONTS, Row, Section, space, Text, useTheme } from '@/ui';
 
-import { describeCurve, evenlySpaced, moraEnds, stressedSyllable } from './pitch-axis';
+import {
+  alongWord,
+  describeCurve,
+  evenlySpaced,
+  moraEnds,
+  stressedSyllable,
+  whereVoiced,
+} from './pitch-axis';
 
 const HEIGHT = 120;
 const INSET = 14;
@@ -26,10 +33,15 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
   const stressed = stressedSyllable(word.phones);
   const fall = morae?.findIndex(({ accented }) => accented) ?? -1;
 
+  const voiced = word.phones.map(({ ipa }) => {
+    const features = symbolsForPhone(ipa, word.languageCode)[0]?.features;
+    return features?.kind !== 'consonant' || features.voiced;
+  });
+
   const pathOf = (curve: (number | null)[]): string =>
     line<number | null>()
       .defined((pitch) => pitch !== null)
-      .x((_, index) => width * evenlySpaced((index + 0.5) / curve.length, ends))
+      .x((_, index) => width * evenlySpaced(alongWord(index, curve.length), ends))
       .y((pitch) => HEIGHT / 2 - Math.max(-1, Math.min(1, pitch ?? 0)) * (HEIGHT / 2 - INSET))
       .curve(curveMonotoneX)(curve) ?? '';
 
@@ -78,7 +90,7 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
           ))}
           <Path
             testID="native-pitch"
-            d={pathOf(curves.native)}
+            d={pathOf(whereVoiced(curves.native, curves.phoneEnds, voiced))}
             fill="none"
             stroke={colours.ink}
             strokeWidth={1.5}
@@ -115,6 +127,11 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
         <Key label="native" stroke={colours.ink} strokeWidth={1.5} strokeDasharray={NATIVE_DASH} />
         {stressed && <Key label="stressed syllable" stroke={colours.wash} strokeWidth={14} />}
       </Row>
+      {!morae && (
+        <Text variant="gloss" align="center">
+          A word may rise or fall as you like{stressed ? ': what counts is where the stress lies.' : '.'}
+        </Text>
+      )}
     </Section>
   );
 }

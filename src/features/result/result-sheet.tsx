@@ -13,7 +13,7 @@ import { announce, Button, LARGE_TEXT, Row, Sheet, space, Stack, Text, useFontSc
 
 import type { Outcome } from './outcome';
 import { PhoneAdvice } from './phone-advice';
-import { firstSubstitution } from './phone-marks';
+import { firstSubstitution, isOtherWord } from './phone-marks';
 import { PhoneRow } from './phone-row';
 import { PitchPlot } from './pitch-plot';
 import { Remedy } from './remedy';
@@ -135,7 +135,7 @@ export function ResultSheet({
         language={word.languageCode}
         ratedWhole={focus?.feature === 'word'}
       />
-      {corrected?.heard !== undefined && (
+      {corrected?.heard !== undefined && !isOtherWord(assessment) && (
         <Remedy
           language={word.languageCode}
           asked={corrected.ipa}
@@ -143,7 +143,7 @@ export function ResultSheet({
           onLeave={leaving(onClose)}
         />
       )}
-      {assessment.curves && <PitchPlot word={word} curves={assessment.curves} />}
+      {assessment.curves && !isOtherWord(assessment) && <PitchPlot word={word} curves={assessment.curves} />}
     </Sheet>
   );
 }

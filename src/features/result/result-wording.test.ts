@@ -23,14 +23,15 @@ function ship(vowel: Partial<PhoneScore>, faults: Fault[] = []): Outcome {
 
 describe('markPhone', () => {
   it.each<[Partial<PhoneScore>, Fault[], object]>([
-    [{ score: 70 }, [], { verdict: 'good' }],
-    [{ score: 69 }, [], { verdict: 'close' }],
+    [{ score: 85 }, [], { verdict: 'good' }],
+    [{ score: 84 }, [], { verdict: 'close' }],
     [{ score: 49 }, [], { verdict: 'off' }],
-    [{ score: 12, heard: 'i' }, [], { verdict: 'off', note: '/i/' }],
+    [{ score: 12, heard: 'i' }, [], { verdict: 'off', note: '/i/', named: 'i' }],
+    [{ score: 12, heard: 'i' }, [{ kind: 'other-word' }], { verdict: 'off' }],
     [{ score: 5, heard: '' }, [], { verdict: 'off', note: 'missing' }],
-    [{ score: 90 }, [{ kind: 'too-long', index: 1 }], { verdict: 'close', note: 'long' }],
+    [{ score: 90 }, [{ kind: 'too-long', index: 1 }], { verdict: 'close', note: 'too long' }],
     [{ score: 90 }, [{ kind: 'too-long', index: 2 }], { verdict: 'good' }],
-    [{ score: 90, added: 'ə' }, [], { verdict: 'close', note: '+ ə' }],
+    [{ score: 90, added: 'ə' }, [], { verdict: 'close', note: '+ ə', named: 'ə' }],
   ])('marks %j with faults %j', (vowel, faults, mark) => {
     expect(markPhone(ship(vowel, faults).assessment, 1)).toEqual(mark);
   });

@@ -20,15 +20,10 @@ export const nameOfPhone = (ipa: string, language: LanguageCode): string =>
 
 /** A phone's mark in words, since screen readers cannot read IPA. */
 export function describePhone({ assessment, word }: Outcome, index: number): string {
-  const { ipa, score, heard, added, addedBefore } = assessment.phones[index];
-  const { verdict, note } = markPhone(assessment, index);
+  const { ipa, score, heard } = assessment.phones[index];
+  const { verdict, note, named } = markPhone(assessment, index);
   const name = (phone: string): string => nameOfPhone(phone, word.languageCode);
-  const extra = added ?? addedBefore;
-  const remark = heard
-    ? `sounded closer to ${name(heard)}`
-    : extra && note?.startsWith('+')
-      ? `with an added ${name(extra)}`
-      : note;
+  const remark = named ? `${heard ? 'sounded closer to' : 'with an added'} ${name(named)}` : note;
   return [`${name(ipa)}: ${verdict}`, score, remark].filter((part) => part !== undefined).join(', ');
 }
 

@@ -31,8 +31,7 @@ interface SymbolGlyphProps {
 /** A symbol with its spoken name, wide enough that the entries after it line up. */
 export function SymbolGlyph({ symbol, variant = 'transcription', tone }: SymbolGlyphProps): ReactElement {
   const [before, after] = CARRIERS[symbol.glyph] ?? ['', ''];
-  const fitting =
-    (before + symbol.glyph + after).length >= LONG_GLYPH ? (SMALLER[variant] ?? variant) : variant;
+  const fitting = symbol.glyph.length >= LONG_GLYPH ? (SMALLER[variant] ?? variant) : variant;
   const carrier = (circle: string): ReactNode =>
     circle !== '' && (
       <Text variant={fitting} tone="faded" style={styles.carrier}>

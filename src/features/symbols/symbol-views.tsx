@@ -68,7 +68,7 @@ export function SymbolViews({ language, group }: SymbolViewsProps): ReactElement
 
 const makeStyles = (colours: Colours) =>
   StyleSheet.create({
-    bar: { minHeight: 56 },
+    bar: { minHeight: 56, alignContent: 'center' },
     views: { flexDirection: 'row' },
     option: {
       paddingHorizontal: space(2.5),
