@@ -20,11 +20,12 @@ interface CheckResultsProps {
   onRetake: () => void;
 }
 
-function summaryOf(heard: number, weak: number): string {
+function summaryOf(clear: number, weak: number): string {
+  const heard = clear + weak;
   if (heard === 0) return 'Every word was passed over. Check again when you can speak aloud.';
   if (weak === 0)
     return `All ${heard} sounds heard were clear. Daily practice will take you through every symbol.`;
-  return `${heard - weak} of ${heard} sounds were clear. Daily practice will start with ${weak === 1 ? 'the weak one' : 'the weak ones'}.`;
+  return `${clear} of ${heard} sounds were clear. Daily practice will start with ${weak === 1 ? 'the weak one' : 'the weak ones'}.`;
 }
 
 export function CheckResults({ course, check, onRetake }: CheckResultsProps): ReactElement {
@@ -32,11 +33,12 @@ export function CheckResults({ course, check, onRetake }: CheckResultsProps): Re
   const { session } = course.record;
   const findings = findingsOf(check.answers);
   const weak = findings.filter((finding) => finding.weak);
+  // One near miss, with no second word to settle it, is in neither list.
   const clear = findings
-    .filter((finding) => !finding.weak)
+    .filter((finding) => !finding.weak && finding.misses < finding.times)
     .map(({ symbol }) => symbol)
     .sort((a, b) => a.order - b.order);
-  const summary = summaryOf(findings.length, weak.length);
+  const summary = summaryOf(clear.length, weak.length);
   useEffect(() => announce(summary), [summary]);
 
   return (

@@ -1,8 +1,8 @@
 import { type PhoneticSymbol, symbolsForPhone } from '@/catalogue';
 import type { LanguageCode } from '@/scoring';
 
-/** A phone that scores under this was missed: the result sheet marks it as off. */
-export const PHONE_MISSED_BELOW = 50;
+/** A phone that scores under this was missed: the scorer holds a mistake about twice as likely as none. */
+export const PHONE_MISSED_BELOW = 65;
 
 /** More than half, so that one slip makes no sound weak and one lucky take hides none. */
 export const mostlyMissed = (missed: readonly boolean[]): boolean =>

@@ -55,6 +55,18 @@ test('however much goes wrong, at most three words are added', () => {
   expect(check('en', allWrong)).toHaveLength(SET_WORDS + 3);
 });
 
+test('a near miss counts only when it is repeated', () => {
+  const nearly = (word: Word) => {
+    const said = assessmentOf(word, []);
+    return {
+      ...said,
+      phones: said.phones.map((phone) => (phone.ipa === 'θ' ? { ...phone, score: 58 } : phone)),
+    };
+  };
+  expect(weakIn(check('en', nearly))).toEqual(['en.th']);
+  expect(weakIn(check('en', (word, index) => (index < SET_WORDS ? nearly(word) : null)))).toEqual([]);
+});
+
 test('skipped words accuse no sound', () => {
   expect(findingsOf(check('de', () => null))).toEqual([]);
 });

@@ -8,6 +8,8 @@ import { mostlyMissed, PHONE_MISSED_BELOW, symbolJudgedBy } from './evidence';
 import type { Answer, CourseRecord, Mistake, Verdict } from './record';
 
 const MAX_FOLLOW_UPS = 3;
+/** Under this the scorer is sure of a mistake. A nearer miss counts only if it is repeated. */
+const SURELY_WRONG_BELOW = 50;
 
 /** What a whole check says of one sound. */
 export interface Finding {
@@ -47,6 +49,22 @@ export const answerOf = (word: Word, assessment: Assessment): Answer => ({
 
 export const skipOf = (word: Word): Answer => ({ wordId: word.id, verdicts: [] });
 
+function findingOf(symbol: PhoneticSymbol, verdicts: Verdict[]): Finding {
+  const missed = verdicts.map((verdict) => verdict.missed);
+  const misses = missed.filter(Boolean).length;
+  const score = mean(verdicts.map((verdict) => verdict.score));
+  return {
+    symbol,
+    weak: (misses > 1 && mostlyMissed(missed)) || (misses > 0 && score < SURELY_WRONG_BELOW),
+    score,
+    times: verdicts.length,
+    misses,
+    mistake: verdicts.find((verdict) => verdict.mistake)?.mistake,
+  };
+}
+
+const certaintyOf = ({ score }: Finding): number => Math.abs(score - SURELY_WRONG_BELOW);
+
 /** Every sound that was heard, lowest score first. */
 export function findingsOf(answers: readonly Answer[]): Finding[] {
   const bySymbol = group(
@@ -54,14 +72,7 @@ export function findingsOf(answers: readonly Answer[]): Finding[] {
     (verdict) => verdict.symbolId,
   );
   return [...bySymbol]
-    .map(([symbolId, verdicts]) => ({
-      symbol: symbolById(symbolId)!,
-      weak: mostlyMissed(verdicts.map((verdict) => verdict.missed)),
-      score: mean(verdicts.map((verdict) => verdict.score)),
-      times: verdicts.length,
-      misses: verdicts.filter((verdict) => verdict.missed).length,
-      mistake: verdicts.find((verdict) => verdict.mistake)?.mistake,
-    }))
+    .map(([symbolId, verdicts]) => findingOf(symbolById(symbolId)!, verdicts))
     .sort((a, b) => a.score - b.score || a.symbol.teachingOrder - b.symbol.teachingOrder);
 }
 
@@ -74,7 +85,8 @@ export function checkWords(language: LanguageCode, answers: readonly Answer[]): 
   if (answers.length < soundCheck.length) return soundCheck;
   const doubtful = findingsOf(answers.slice(0, soundCheck.length))
     .filter(({ misses, times }) => misses === 1 && times <= 2)
-    .slice(-MAX_FOLLOW_UPS);
+    .sort((a, b) => certaintyOf(a) - certaintyOf(b))
+    .slice(0, MAX_FOLLOW_UPS);
   const words = [...soundCheck];
   for (const { symbol } of doubtful) {
     const unsaid = symbol.examples.find(({ word }) => !words.some(({ text }) => text === word.text));
