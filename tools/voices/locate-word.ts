@@ -1,5 +1,13 @@
 import { excerptOf } from '@/device/playback/clip';
-import { analyseTake, assess, type PhoneModel, PRAISE_SCORE, type Prompt, SAMPLE_RATE_HZ } from '@/scoring';
+import {
+  analyseTake,
+  assess,
+  PASS_SCORE,
+  type PhoneModel,
+  PRAISE_SCORE,
+  type Prompt,
+  SAMPLE_RATE_HZ,
+} from '@/scoring';
 import { resample } from '@/scoring/signal/resampler';
 
 import { withSilence } from '../audio/degrade';
@@ -14,8 +22,6 @@ export interface Span {
 const KEPT_SILENCE_MS = 180;
 const SOUND_FROM = 10 ** (-30 / 20);
 const STEP_MS = 60;
-/** A sound score above this is the word, and not another. */
-const RECOGNISABLE = 60;
 /** Around each excerpt, so that the shortest word is long enough to be scored. */
 const PADDING_MS = 200;
 
@@ -35,7 +41,7 @@ function possibleTrimsMs(samples: Float32Array, listed: Span): number[] {
 
 /**
  * Finds a word in the original of a recording, from its place in the corpus's trimmed copy.
- * Null when the scorer hears it nowhere, so this also proves that the file holds the word.
+ * Null when the scorer hears it nowhere, which catches most files that hold something else.
  */
 export function locateWord(audio: Audio, listed: Span, prompt: Prompt, model: PhoneModel): Span | null {
   const sampleRateHz = SAMPLE_RATE_HZ;
@@ -46,7 +52,7 @@ export function locateWord(audio: Audio, listed: Span, prompt: Prompt, model: Ph
     const tried = { startMs: listed.startMs + trimMs, endMs: listed.endMs + trimMs };
     const excerpt = withSilence(excerptOf({ samples, sampleRateHz }, tried).samples, PADDING_MS, PADDING_MS);
     const heard = assess(analyseTake(model, prompt.language, excerpt, sampleRateHz), prompt);
-    if (heard.isErr() || heard.value.sound <= (best?.score ?? RECOGNISABLE)) continue;
+    if (heard.isErr() || heard.value.sound <= (best?.score ?? PASS_SCORE)) continue;
 
     const { sound, phones } = heard.value;
     const middleMs = tried.startMs - PADDING_MS + (phones[0].startMs + phones[phones.length - 1].endMs) / 2;

@@ -38,7 +38,7 @@ export function ExampleEntry({ example, speech }: { example: ExampleWord; speech
           {!speech.available && (
             <IconButton icon="speaker" label={`Play ${spoken}`} disabled onPress={play} />
           )}
-          <NativeSpeakerIcon word={word} />
+          <NativeSpeakerIcon word={word} inColumn />
           <Touchable label={`Practise ${word.text}`} onPress={practise} style={styles.practise}>
             <Icon name="microphone" size={20} />
             <Text variant="tab">Practise</Text>

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Word } from '@/catalogue';
 import { usePlaying } from '@/device';
-import { Button, IconButton } from '@/ui';
+import { Button, Icon, Text, TOUCH_TARGET, Touchable } from '@/ui';
 
 import { nativeClipsOf } from './native-clips';
 import { playNative } from './play-native';
+import { PREPARED_VOICES } from './prepared-voices';
 
 /** Each play is the next speaker's. Null when no recording is a model to copy. */
 function useNativeSpeaker(word: Word): { play: () => void; playing: boolean } | null {
@@ -24,35 +25,46 @@ function useNativeSpeaker(word: Word): { play: () => void; playing: boolean } | 
   };
 }
 
-interface NativeSpeakerProps {
-  word: Word;
-  disabled?: boolean;
-}
-
 export function NativeSpeakerButton({
   word,
-  ...props
-}: NativeSpeakerProps & { style?: StyleProp<ViewStyle> }): ReactElement | null {
+  disabled,
+}: {
+  word: Word;
+  disabled: boolean;
+}): ReactElement | null {
   const speaker = useNativeSpeaker(word);
   return (
     speaker && (
-      <Button kind="outline" icon="person" label="Native speaker" onPress={speaker.play} {...props} />
-    )
-  );
-}
-
-/** For a row that has no room for words. */
-export function NativeSpeakerIcon({ word, disabled }: NativeSpeakerProps): ReactElement | null {
-  const speaker = useNativeSpeaker(word);
-  return (
-    speaker && (
-      <IconButton
+      <Button
+        kind="outline"
         icon="person"
-        label={`Native speaker: ${word.text}`}
-        tone={speaker.playing ? 'rubric' : 'ink'}
+        label="Native speaker"
         disabled={disabled}
         onPress={speaker.play}
       />
     )
   );
 }
+
+/** For a crowded row. `inColumn` keeps its place when other words of a list may have one. */
+export function NativeSpeakerIcon({
+  word,
+  inColumn,
+}: {
+  word: Word;
+  inColumn?: boolean;
+}): ReactElement | null {
+  const speaker = useNativeSpeaker(word);
+  if (!speaker)
+    return inColumn && PREPARED_VOICES.packs[word.languageCode] ? <View style={styles.icon} /> : null;
+  return (
+    <Touchable label={`Native speaker: ${word.text}`} onPress={speaker.play} style={styles.icon}>
+      <Icon name="person" size={20} tone={speaker.playing ? 'rubric' : 'ink'} />
+      <Text variant="tab">Native</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'stretch', alignItems: 'center', minWidth: TOUCH_TARGET },
+});
