@@ -156,10 +156,10 @@ test.describe('minimal pairs', () => {
   });
 
   for (const [contrastId, language, target, other] of [
-    ['en.ih-ee', 'en', 'ship', 'sheep'],
-    ['fr.y-u', 'fr', 'rue', 'roue'],
-    ['de.ich-sh', 'de', 'Kirche', 'Kirsche'],
-    ['ja.d-t', 'ja', '天気', '電気'],
+    ['en.r-l', 'en', 'red', 'led'],
+    ['fr.y-u', 'fr', 'jus', 'joue'],
+    ['de.oeoe-oo', 'de', 'schön', 'schon'],
+    ['ja.e-i', 'ja', '駅', '息'],
   ] as const) {
     test(`speaking says which of ${target} and ${other} it heard`, async ({ page, app, microphone }) => {
       const [word, wrongWord] = [target, other].map((text) => findWord(text, language)!);
@@ -169,7 +169,9 @@ test.describe('minimal pairs', () => {
       await expect(prompt(page)).toHaveText(new RegExp(`closer to .?${other}`));
       await expect(page.getByTestId('tip')).not.toBeEmpty();
       await expectAccessible(page);
+      await expect(page.getByRole('log')).toBeEmpty();
       await microphone.say(clipOf(word.id));
+      await expect(page.getByRole('log'), 'nothing is announced over a take').not.toContainText('Say');
       await expect(prompt(page)).toHaveText(new RegExp(`clearly .?${target}`));
 
       await app.button(/^(Next|Finish)$/).click();
@@ -181,14 +183,14 @@ test.describe('minimal pairs', () => {
   }
 
   test('silence and another word altogether are not counted', async ({ page, app, microphone }) => {
-    await page.goto('/drill/en.r-l?mode=speaking');
+    await page.goto('/drill/en.er-or?mode=speaking');
     await microphone.say(silence(800));
     await expect(app.text('Too quiet or too short')).toBeVisible();
-    await microphone.say(clipOf('en.sheep'));
+    await microphone.say(clipOf('en.dinner'));
     await expect(prompt(page)).toHaveText('Not clearly either word');
     for (let word = 0; word < 6; word++) await app.button('Skip').click();
     await expect(app.text('Nothing to mark')).toBeVisible();
-    await page.goto('/drill/en.r-l');
+    await page.goto('/drill/en.er-or');
     await expect(app.button(/^Listen/)).toBeVisible();
     await expect(app.text('Lately')).toBeHidden();
   });

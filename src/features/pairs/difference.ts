@@ -28,6 +28,5 @@ export function focusIn(pair: Pair, side: Side, kind: Contrast['kind']): Focus {
   const start = sharedStart(phones, other);
   const end = sharedStart(phones.slice(start).reverse(), other.slice(start).reverse());
   const count = phones.length - start - end;
-  if (count > 0) return { feature: 'sound', index: start, count };
-  return { feature: 'sound', index: Math.min(start, phones.length - 1), count: 1, absent: other[start].ipa };
+  return { feature: 'sound', index: start, count, absent: count === 0 ? other[start].ipa : undefined };
 }

@@ -18,7 +18,7 @@ interface SpeakingQuestionProps {
   trial: Trial;
   /** What the last take sounded like: null for neither word, undefined before there is one. */
   heard: Side | null | undefined;
-  /** While recording, when the microphone would hear the model and not the learner. */
+  /** While recording, when the microphone would hear the model or a screen reader. */
   muted: boolean;
 }
 
@@ -48,7 +48,7 @@ export function SpeakingQuestion({ contrast, trial, heard, muted }: SpeakingQues
         >
           {pair[side].text}
         </Text>
-        <Verdict contrast={contrast} trial={trial} heard={heard} />
+        <Verdict contrast={contrast} trial={trial} heard={heard} muted={muted} />
       </Stage>
       <PairChoices
         pair={pair}
@@ -64,14 +64,14 @@ export function SpeakingQuestion({ contrast, trial, heard, muted }: SpeakingQues
   );
 }
 
-function Verdict({ contrast, trial, heard }: Omit<SpeakingQuestionProps, 'muted'>): ReactElement {
+function Verdict({ contrast, trial, heard, muted }: SpeakingQuestionProps): ReactElement {
   const { pair, side } = trial;
   const other = pair[otherSide(side)];
   if (heard === undefined) {
     return (
       <Prompt
         text={`Say this word, not ${quoted(other)}`}
-        announcement={`Say ${spokenWord(pair[side])}, and not ${spokenWord(other)}`}
+        announcement={muted ? null : `Say ${spokenWord(pair[side])}, and not ${spokenWord(other)}`}
       />
     );
   }

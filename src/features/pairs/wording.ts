@@ -25,8 +25,8 @@ export function substitutionIn(
   kind: Contrast['kind'],
 ): { asked: string; heard: string } | undefined {
   const [asked, heard] = [side, otherSide(side)].map((each) => {
-    const { feature, index, count, absent } = focusIn(pair, each, kind);
-    return feature === 'sound' && count === 1 && !absent ? pair[each].phones[index].ipa : undefined;
+    const { feature, index, count } = focusIn(pair, each, kind);
+    return feature === 'sound' && count === 1 ? pair[each].phones[index].ipa : undefined;
   });
   return asked && heard ? { asked, heard } : undefined;
 }

@@ -1,5 +1,5 @@
 import { randomLcg } from 'd3-random';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { catalogueOf, findWord, foldText } from '@/catalogue';

@@ -22,13 +22,15 @@ interface PromptProps {
   /** The question, and then how it was answered. */
   text: string;
   mark?: keyof typeof MARKS;
-  /** What a screen reader is told, by default `text`. */
-  announcement?: string;
+  /** What a screen reader is told: by default `text`, and nothing for null. */
+  announcement?: string | null;
 }
 
 /** The line that asks, and then judges. Each new one is announced. */
 export function Prompt({ text, mark, announcement = text }: PromptProps): ReactElement {
-  useEffect(() => announce(announcement), [announcement]);
+  useEffect(() => {
+    if (announcement) announce(announcement);
+  }, [announcement]);
   const { icon, tone } = mark ? MARKS[mark] : { icon: undefined, tone: undefined };
   return (
     <Row gap={2} justify="center" style={styles.prompt}>
