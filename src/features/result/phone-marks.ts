@@ -1,4 +1,4 @@
-import type { Assessment } from '@/scoring';
+import { type Assessment, PASS_SCORE } from '@/scoring';
 import { scoreTone } from '@/ui/score-tone';
 
 export type Verdict = 'good' | 'close' | 'off';
@@ -32,10 +32,9 @@ function noteOn(assessment: Assessment, index: number): Omit<PhoneMark, 'verdict
 export function markPhone(assessment: Assessment, index: number): PhoneMark {
   const { score, heard } = assessment.phones[index];
   const note = noteOn(assessment, index);
-  const tone = scoreTone(score);
-  if (heard !== undefined || tone === 'rubric') return { verdict: 'off', ...note };
+  if (heard !== undefined || scoreTone(score) === 'rubric') return { verdict: 'off', ...note };
   // The right sound at the wrong length, or with another beside it, earns no tick.
-  return { verdict: note ? 'close' : tone, ...note };
+  return { verdict: note || score < PASS_SCORE ? 'close' : 'good', ...note };
 }
 
 /** The most important mistake where the sound heard instead is known. */

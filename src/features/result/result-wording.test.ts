@@ -23,8 +23,8 @@ function ship(vowel: Partial<PhoneScore>, faults: Fault[] = []): Outcome {
 
 describe('markPhone', () => {
   it.each<[Partial<PhoneScore>, Fault[], object]>([
-    [{ score: 85 }, [], { verdict: 'good' }],
-    [{ score: 84 }, [], { verdict: 'close' }],
+    [{ score: 70 }, [], { verdict: 'good' }],
+    [{ score: 69 }, [], { verdict: 'close' }],
     [{ score: 49 }, [], { verdict: 'off' }],
     [{ score: 12, heard: 'i' }, [], { verdict: 'off', note: '/i/', named: 'i' }],
     [{ score: 12, heard: 'i' }, [{ kind: 'other-word' }], { verdict: 'off' }],
