@@ -39,7 +39,7 @@ test('with the network off, a language never opened before is practised and kept
   const failed: string[] = [];
   page.on('requestfailed', (request) => failed.push(request.url()));
 
-  expect(await app.practise('fr.y.rue')).toBeGreaterThanOrEqual(70);
+  expect(await app.practise('fr.y.jus')).toBeGreaterThanOrEqual(70);
   await page.reload();
   await app.openProgress('French');
   await expect(app.attempts).toHaveCount(1);
@@ -58,12 +58,12 @@ test('an update waits for the app to close, interrupts no take and keeps all pra
 }) => {
   const NEW_VERSION = '<meta name="updated">';
   await app.install();
-  await page.goto('/practice/en.ih.ship');
+  await page.goto('/practice/en.ee.sheep');
   const index = join(site.folder, 'index.html');
   writeFileSync(index, readFileSync(index, 'utf8').replace('</head>', `${NEW_VERSION}</head>`));
   await makeInstallable(site.folder);
 
-  const durationMs = await microphone.load(clipOf('en.ship'));
+  const durationMs = await microphone.load(clipOf('en.sheep'));
   await microphone.hold();
   await microphone.cue.waitFor();
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
@@ -84,7 +84,7 @@ test('an update waits for the app to close, interrupts no take and keeps all pra
     expect(await reopened.locator('meta[name=updated]').count()).toBe(1);
   }).toPass();
   await expect(reopened.getByTestId('attempt')).toHaveCount(1);
-  await expect(reopened.getByRole('button', { name: 'Play my ship' })).toBeVisible();
+  await expect(reopened.getByRole('button', { name: 'Play my sheep' })).toBeVisible();
 });
 
 test('the page itself refuses to reach another origin', async ({ faults, page, server }) => {

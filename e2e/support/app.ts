@@ -55,7 +55,7 @@ export class App {
   }
 
   async closeResult() {
-    await this.result.getByRole('button', { name: 'Close' }).click();
+    await this.result.getByRole('button', { name: 'Close', exact: true }).click();
     await expect(this.result).toBeHidden();
   }
 

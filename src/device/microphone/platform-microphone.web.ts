@@ -16,7 +16,14 @@ let answerThisVisit: 'granted' | 'denied' | undefined;
 
 const isRefusal = (error: unknown): boolean =>
   error instanceof DOMException && error.name === 'NotAllowedError';
-const closeStream = (stream: MediaStream): void => stream.getTracks().forEach((track) => track.stop());
+
+function closeStream(stream: MediaStream): void {
+  for (const track of stream.getTracks()) {
+    // A listener left on a track would keep the whole take in memory with it.
+    track.onended = track.onmute = null;
+    track.stop();
+  }
+}
 
 async function createCaptureNode(context: AudioContext): Promise<AudioWorkletNode> {
   const url = URL.createObjectURL(new Blob([CAPTURE_WORKLET], { type: 'text/javascript' }));
