@@ -1,15 +1,15 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 import { type Colours, DARK, LIGHT } from '@/ui/tokens';
 
 import { SOURCE_FONTS } from './source-fonts';
 
 const CANVAS = 1000;
-const bold = openSync(SOURCE_FONTS.bold) as Font;
+const bold = create(readFileSync(SOURCE_FONTS.bold)) as Font;
 
 /** The mark: a schwa between a dictionary's slashes, centred and `share` of the canvas wide. */
 function mark(share: number, { ink, rubric }: Pick<Colours, 'ink' | 'rubric'>, slashes: boolean): string {

@@ -48,11 +48,11 @@ export function SymbolHeading({ symbol, speech }: { symbol: PhoneticSymbol; spee
 
 function Fact({ term, children }: { term: string; children: ReactNode }): ReactElement {
   return (
-    <Text>
-      <Text variant="gloss">{`${term}\u2002`}</Text>
-      {children}
-    </Text>
+    <Row align="baseline" wrap style={styles.fact}>
+      <Text variant="gloss">{term}</Text>
+      <Text>{children}</Text>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ top: { paddingBottom: space(1) } });
+const styles = StyleSheet.create({ fact: { columnGap: space(2) }, top: { paddingBottom: space(1) } });

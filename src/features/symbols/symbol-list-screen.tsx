@@ -1,5 +1,6 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
 
 import { isLanguageCode, languageOf, SYMBOL_GROUPS, type SymbolGroup } from '@/catalogue';
 import { CourseEntry } from '@/features/course';
@@ -7,7 +8,7 @@ import { DrillLinks } from '@/features/round/drill-links';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import type { LanguageCode } from '@/scoring';
 import { storage } from '@/storage';
-import { IconButton, Screen, Segments } from '@/ui';
+import { IconButton, LARGE_TEXT, Screen, Section, Segments, space, useFontScale } from '@/ui';
 
 import { GROUP_NAMES } from './groups';
 import { SymbolViews } from './symbol-views';
@@ -23,6 +24,9 @@ function SymbolList({ language }: { language: LanguageCode }): ReactElement {
   const { name, variety } = languageOf(language);
   const [group, setGroup] = useState<SymbolGroup>('vowel');
   useFocusEffect(useCallback(() => void storage.updateSettings({ lastLanguage: language }), [language]));
+  // With large text, two more buttons at the foot would leave little room for the symbols.
+  const largeText = useFontScale() > LARGE_TEXT;
+  const drills = <DrillLinks language={language} />;
   const search = (): void => router.push({ pathname: '/search', params: { language } });
   return (
     <Screen
@@ -30,11 +34,16 @@ function SymbolList({ language }: { language: LanguageCode }): ReactElement {
       head={variety}
       title={name}
       actions={<IconButton icon="search" label="Search" onPress={search} />}
-      footer={<DrillLinks language={language} />}
+      footer={!largeText && drills}
     >
       <CourseEntry language={language} />
       <Segments label="Symbol group" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
       <SymbolViews language={language} group={group} />
+      {largeText && (
+        <Section title="Drills">
+          <View style={{ marginTop: space(3) }}>{drills}</View>
+        </Section>
+      )}
     </Screen>
   );
 }
