@@ -41,6 +41,7 @@ async function prepareVoices(folder: string) {
 const testOfBuild = (prepare?: (folder: string) => Promise<void>) =>
   test.extend({
     server: [
+      // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures needed from this pattern
       async ({}, provide) => {
         // Metro bundles only what lies inside the project.
         mkdirSync('build', { recursive: true });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Word } from '@/catalogue';
 import { usePlaying } from '@/device';
-import { Button, Icon, Text, TOUCH_TARGET, Touchable } from '@/ui';
+import { Button, Icon, space, Text, TOUCH_TARGET, Touchable } from '@/ui';
 
 import { nativeClipsOf } from './native-clips';
 import { playNative } from './play-native';
@@ -66,5 +66,5 @@ export function NativeSpeakerIcon({
 }
 
 const styles = StyleSheet.create({
-  icon: { alignSelf: 'stretch', alignItems: 'center', minWidth: TOUCH_TARGET },
+  icon: { alignSelf: 'stretch', alignItems: 'center', minWidth: TOUCH_TARGET, marginLeft: space(1.5) },
 });
