@@ -36,7 +36,9 @@ const MIN_SPEECH_FRAMES = 4;
 const MIN_VOWEL_FRAMES = 2;
 /** The least share of a take's energy that must lie in its speech. */
 const MIN_SPEECH_ENERGY = 0.15;
+/** A take that opens this loud, with speech this soon, was begun before the microphone opened. */
 const UNDER_WAY_DB = -20;
+const UNDER_WAY_FRAMES = 5;
 
 /** The model's best guess at each frame: 0 for no speech, else a frame class. */
 function bestClasses(outputs: Float32Array, width: number, start: number, count: number): number[] {
@@ -96,7 +98,7 @@ export function findSpeech(
     language,
     firstFrame,
     frameCount,
-    underWayAtStart: spoken[1] <= 2 && Math.max(levelDb[0], levelDb[1]) > UNDER_WAY_DB,
+    underWayAtStart: spoken[0] < UNDER_WAY_FRAMES && Math.max(levelDb[0], levelDb[1]) > UNDER_WAY_DB,
     sequence: columns.slice(0, frameStart),
     frames: columns.slice(frameStart, embeddingStart),
     embedding: unitVectors(columns.slice(embeddingStart), frameCount),

@@ -47,6 +47,7 @@ export const CREDITS: CreditGroup[] = [
       credit('GCompris', 'Zohra Coudoin, Claudia Charruau and Martin Herweg', 'GPL 3.0 or later'),
       credit('KLettres, Tux Paint, Childsplay', 'Their contributors', 'GPL 2.0 or later, GPL 2.0, GPL 3.0'),
       credit('AMIS and sipX prompts', 'The DAISY for All project and SIPfoundry', 'LGPL'),
+      credit('Kokoro-82M, for synthetic training voices', 'hexgrad', 'Apache 2.0'),
     ],
   },
   {
@@ -74,7 +75,6 @@ export const CREDITS: CreditGroup[] = [
       credit('Wiktionary', 'Its contributors, through WikiPron', 'CC BY-SA'),
       credit('UniDic', 'The UniDic Consortium', 'BSD'),
       credit('EDICT', 'The Electronic Dictionary Research and Development Group', 'CC BY-SA'),
-      credit('Lingua Libre vowel formants', 'Allassonnière-Tang, Hutin and Ondel', 'CC BY 4.0'),
     ],
   },
   {

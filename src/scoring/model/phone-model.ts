@@ -15,7 +15,9 @@ const finite = float32Bytes.refine((values) => values.every(Number.isFinite));
 const denseSchema = z.object({ weights: int8Bytes, scales: finite, biases: finite });
 
 const readsInputs = ({ weights, scales, biases }: DenseLayer, inputs: number): boolean =>
-  biases.length % OUTPUT_GROUP === 0 && scales.length === biases.length && weights.length === biases.length * inputs;
+  biases.length % OUTPUT_GROUP === 0 &&
+  scales.length === biases.length &&
+  weights.length === biases.length * inputs;
 
 const partsSchema = z.object({
   format: z.literal(MODEL_FORMAT),
