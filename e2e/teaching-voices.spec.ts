@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:
 import { join, resolve } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { contrastById, examplesOfWord, wordById } from '@/catalogue';
+import { contrastById } from '@/catalogue';
 import { CLIPS_FOLDER } from '../tools/e2e/clips';
 import { listingOf, runVoices } from '../tools/voices/testing';
 import { serveWebApp } from '../tools/web/server';
@@ -130,8 +130,8 @@ withVoices('only words with a recording to copy offer it', async ({ page }) => {
   ).toEqual([]);
 
   // One is GPL, and the other has a wrong accent.
-  for (const id of ['fr.rue', 'ja.kasa']) {
-    await page.goto(`/practice/${examplesOfWord(wordById(id)!)[0].id}`);
+  for (const id of ['fr.y.rue', 'ja.k.kasa']) {
+    await page.goto(`/practice/${id}`);
     await expect(page.getByRole('button', { name: 'Listen', exact: true })).toBeVisible();
     await expect(nativeSpeaker(page)).toHaveCount(0);
   }

@@ -24,7 +24,7 @@ declare global {
   }
 }
 
-export const voice = (lang: string, name = `${lang} one`, localService = true): StandInVoice => ({
+const voice = (lang: string, name = `${lang} one`, localService = true): StandInVoice => ({
   lang,
   name,
   localService,

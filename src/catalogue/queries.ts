@@ -1,8 +1,9 @@
-import { LANGUAGE_CODES, type LanguageCode } from '@/scoring';
+import { LANGUAGE_CODES, type LanguageCode, type ScoreComponent } from '@/scoring';
 
 import { foldText } from './fold-text';
+import { languageOfId } from './languages';
 import { catalogueOf } from './library';
-import type { Contrast, ExampleWord, PhoneticSymbol, Word } from './types';
+import type { Contrast, PhoneticSymbol, Word } from './types';
 
 /** The word that a person means by `typed`. An exact spelling wins, since German "Arm" is not "arm". */
 export function findWord(typed: string, language: LanguageCode): Word | undefined {
@@ -13,12 +14,6 @@ export function findWord(typed: string, language: LanguageCode): Word | undefine
     words.find(({ text }) => text === exact) ??
     words.find(({ text }) => foldText(text) === folded) ??
     words.find(({ reading }) => reading !== undefined && foldText(reading) === folded)
-  );
-}
-
-export function examplesOfWord(word: Word): ExampleWord[] {
-  return catalogueOf(word.languageCode).symbols.flatMap(({ examples }) =>
-    examples.filter((example) => example.word.id === word.id),
   );
 }
 
@@ -55,4 +50,18 @@ export function contrastForPhones(
     return [longer[at].ipa, isDropped ? '' : other[at]?.ipa].sort().join() === confusion;
   };
   return catalogueOf(language).contrasts.find(({ pairs }) => pairs.some(differsByConfusion));
+}
+
+/** What to move: a symbol's tip for the very mistake that was made, or else its general one. */
+export function tipFor(
+  symbolId: string,
+  component: ScoreComponent,
+  made?: { asked: string; heard: string },
+): string | undefined {
+  const language = languageOfId(symbolId);
+  const own = language ? catalogueOf(language).tips.filter((tip) => tip.symbolId === symbolId) : [];
+  const tip =
+    own.find(({ mistake }) => made && mistake?.asked === made.asked && mistake.heard === made.heard) ??
+    own.find((each) => !each.mistake && each.component === component);
+  return tip?.text;
 }

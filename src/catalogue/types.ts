@@ -54,7 +54,7 @@ export interface ConsonantFeatures {
 }
 
 /** Stress, length, liaison and the like have no mouth shape of their own. */
-export interface ProsodicFeatures {
+interface ProsodicFeatures {
   kind: 'prosodic';
 }
 

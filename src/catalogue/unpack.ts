@@ -1,9 +1,7 @@
-import { type LanguageCode, parseTranscription, type Phone } from '@/scoring';
+import { type LanguageCode, parseTranscription, PASS_SCORE, type Phone } from '@/scoring';
 
 import type { PackedLanguage, PackedWord } from './packed';
 import type { Contrast, LanguageCatalogue, PhoneticSymbol, Word } from './types';
-
-const TIP_THRESHOLD = 70;
 
 function unpackWord([key, text, ipa, meaning, reading, speech]: PackedWord, language: LanguageCode): Word {
   let phones: Phone[] | undefined;
@@ -49,6 +47,6 @@ export function unpackLanguage(packed: PackedLanguage, language: LanguageCode): 
       pairs: pairs.map(([a, b]) => [wordOf(a), wordOf(b)]),
     }),
   );
-  const tips = packed.tips.map((tip) => ({ ...tip, threshold: TIP_THRESHOLD }));
+  const tips = packed.tips.map((tip) => ({ ...tip, threshold: PASS_SCORE }));
   return { symbols, words, tips, contrasts, soundCheck: packed.soundCheck.map(wordOf) };
 }

@@ -4,7 +4,7 @@ import { parseEntry, type Slot } from './draft';
 import { inside, keyOf, type Log, logFolder } from './keys';
 import { type Attempt, attemptSchema, type ScoredAttempt, scoredAttemptSchema } from './schema';
 
-export const HISTORY_PAGE_SIZE = 20;
+const HISTORY_PAGE_SIZE = 20;
 
 export interface HistoryQuery {
   language: LanguageCode;

@@ -4,7 +4,7 @@ import type { Attempt } from './schema';
 export type Day = string;
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const utcOffsetMinutes = (date: Date): number => 0 - Math.round(date.getTimezoneOffset());
 

@@ -4,7 +4,7 @@ import { LANGUAGE_CODES } from '@/scoring';
 /** Of the store and of backup files. Raise it with any change that an earlier release would misread. */
 export const FORMAT_VERSION = 1;
 
-export const DRILL_KINDS = ['listening', 'speaking', 'quiz'] as const;
+const DRILL_KINDS = ['listening', 'speaking', 'quiz'] as const;
 export type DrillKind = (typeof DRILL_KINDS)[number];
 
 export const scoreSchema = z.int().min(0).max(100);
@@ -12,7 +12,7 @@ export const countSchema = z.int().min(0);
 /** Always UTC with milliseconds, so that text order is time order. */
 const instantSchema = z.iso.datetime({ precision: 3 }).regex(/^(19|2\d)/);
 /** Part of a key, so no slash and no broken character. */
-export const nameSchema = z.string().regex(/^(?!_)[^/\s\0\ud800-\udfff]{1,128}$/);
+const nameSchema = z.string().regex(/^(?!_)[^/\s\0\ud800-\udfff]{1,128}$/);
 const textSchema = z.string().max(500);
 
 const attemptFields = {

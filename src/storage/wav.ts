@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from '@/scoring';
+import { clamp } from '@/scoring/numbers';
 
 const HEADER_BYTES = 44;
 const FULL_SCALE = 32767;
@@ -25,7 +26,7 @@ export function encodeRecording(samples: Float32Array): Uint8Array {
   // Typed arrays are little-endian on every supported processor, as WAV is.
   const pcm = new Int16Array(bytes.buffer, HEADER_BYTES);
   for (let index = 0; index < samples.length; index++) {
-    pcm[index] = Math.round(Math.max(-1, Math.min(1, samples[index])) * FULL_SCALE);
+    pcm[index] = Math.round(clamp(samples[index], -1, 1) * FULL_SCALE);
   }
   return bytes;
 }

@@ -7,7 +7,7 @@ import { useStyles } from './theme';
 import { type Colours, CORNER, FONTS, space, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
-export type ButtonKind = 'primary' | 'outline' | 'plain' | 'danger';
+type ButtonKind = 'primary' | 'outline' | 'plain' | 'danger';
 
 export interface ButtonProps {
   label: string;

@@ -7,7 +7,7 @@ import { useStyles } from './theme';
 import { type Colours, space, type Variant } from './tokens';
 import { Touchable } from './touchable';
 
-interface EntryProps {
+export interface EntryProps {
   /** What a screen reader says for the whole row. */
   label: string;
   title: ReactNode;

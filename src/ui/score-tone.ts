@@ -1,9 +1,10 @@
+import { PRAISE_SCORE } from '@/scoring';
+
 export type ScoreTone = 'good' | 'close' | 'rubric';
 
-const GOOD_FROM = 85;
 const CLOSE_FROM = 50;
 
 export function scoreTone(score: number): ScoreTone {
-  if (score >= GOOD_FROM) return 'good';
+  if (score >= PRAISE_SCORE) return 'good';
   return score >= CLOSE_FROM ? 'close' : 'rubric';
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/scoring/numbers';
+
 import { scoreTone } from './score-tone';
 import { Text } from './text';
 import { useStyles, useTheme } from './theme';
@@ -31,7 +33,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, value, tone = 'ink' }: ProgressBarProps): ReactElement {
   const styles = useStyles(makeStyles);
   const colours = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  const percent = Math.round(clamp(value, 0, 1) * 100);
   return (
     <View
       accessible

@@ -12,7 +12,7 @@ import { useStyles } from './theme';
 import { ToastHost } from './toast';
 import { type Colours, space, TOUCH_TARGET } from './tokens';
 
-export const APP_NAME = 'Phonetic Trainer';
+const APP_NAME = 'Phonetic Trainer';
 
 /** A screen opened by its address has nothing behind it, and goes to Learn. */
 export function goBack(): void {

@@ -1,3 +1,5 @@
+import { clamp } from '@/scoring/numbers';
+
 export interface SliderRange {
   min: number;
   max: number;
@@ -7,5 +9,5 @@ export interface SliderRange {
 /** The nearest step inside the range, free of floating-point dust (0.7, not 0.7000000000000001). */
 export function snapToStep(value: number, { min, max, step }: SliderRange): number {
   const stepped = min + Math.round((value - min) / step) * step;
-  return Number(Math.min(max, Math.max(min, stepped)).toFixed(6));
+  return Number(clamp(stepped, min, max).toFixed(6));
 }

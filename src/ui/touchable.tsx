@@ -11,12 +11,11 @@ export interface TouchableProps {
   label: string;
   onPress: () => void;
   onLongPress?: () => void;
-  role?: 'button' | 'tab' | 'switch' | 'radio' | 'checkbox';
+  role?: 'button' | 'tab' | 'switch';
   /** For a tab, or a button that stays on. */
   selected?: boolean;
-  /** For a switch, radio or checkbox. */
+  /** For a switch. */
   checked?: boolean;
-  expanded?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   /** In place of the wash ground. */
@@ -31,7 +30,6 @@ export function Touchable({
   role = 'button',
   selected,
   checked,
-  expanded,
   style,
   pressedStyle,
   ...props
@@ -42,7 +40,6 @@ export function Touchable({
       role={role}
       aria-label={label}
       aria-checked={checked}
-      aria-expanded={expanded}
       // Phones call a button that stays on "selected", and browsers "pressed".
       accessibilityState={{ selected }}
       {...(role === 'tab' ? { 'aria-selected': selected } : { 'aria-pressed': selected })}

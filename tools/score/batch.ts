@@ -1,12 +1,11 @@
+import { Result } from 'neverthrow';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-
-import { fromThrowable } from 'neverthrow';
 
 import type { Answer } from './answer';
 import type { RequestScorer } from './request-scorer';
 
-const parseJson = fromThrowable((text: string): unknown => JSON.parse(text));
+const parseJson = Result.fromThrowable((text: string): unknown => JSON.parse(text));
 
 /** One answer for each line that is not blank, in order. Throws only if the input cannot be read as text. */
 export async function* scoreBatch(input: Readable, scorer: RequestScorer): AsyncGenerator<Answer> {

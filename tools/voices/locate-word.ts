@@ -1,4 +1,4 @@
-import { excerptOf } from '@/device/playback/clip';
+import { excerptOf, peakOf } from '@/device/playback/clip';
 import {
   analyseTake,
   assess,
@@ -26,7 +26,7 @@ const STEP_MS = 60;
 const PADDING_MS = 200;
 
 function onsetMs(samples: Float32Array): number {
-  const peak = samples.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);
+  const peak = peakOf(samples);
   return (1000 * samples.findIndex((sample) => Math.abs(sample) >= peak * SOUND_FROM)) / SAMPLE_RATE_HZ;
 }
 

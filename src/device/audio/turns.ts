@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { Listeners } from '../listeners';
 import { Latch } from './latch';
 
 /** `stopped` is also how a playback ends when another one, or a take, begins. */
@@ -16,11 +17,11 @@ interface Turn {
 
 let current: Turn | null = null;
 let lastReleased: Promise<unknown> = Promise.resolve();
-const listeners = new Set<() => void>();
+const listeners = new Listeners();
 
 function setCurrent(turn: Turn | null): void {
   current = turn;
-  listeners.forEach((listener) => listener());
+  listeners.notify();
 }
 
 /**
@@ -58,12 +59,7 @@ export function stopPlayback(): void {
   if (playingKey() !== null) current?.displace();
 }
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 /** The key of what is playing ('' if it has none), or null in silence. */
 export function usePlaying(): string | null {
-  return useSyncExternalStore(subscribe, playingKey);
+  return useSyncExternalStore(listeners.subscribe, playingKey);
 }

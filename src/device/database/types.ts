@@ -7,7 +7,7 @@ export interface KeyRange {
   to: string;
 }
 
-export interface Scan extends KeyRange {
+interface Scan extends KeyRange {
   limit?: number;
   reverse?: boolean;
 }

@@ -4,7 +4,7 @@ export interface IncomingDocument {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
-export interface OutgoingDocument {
+interface OutgoingDocument {
   append(text: string): void;
   /** Hands the finished file over: the share sheet on a phone, a download on the web. */
   deliver(): Promise<void>;

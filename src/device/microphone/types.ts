@@ -1,7 +1,7 @@
 import type { Latch } from '../audio/latch';
 
 /** `just-granted`: the system's prompt was shown, so the press that caused it is over. */
-export type MicrophoneAccess = 'granted' | 'just-granted' | 'denied';
+type MicrophoneAccess = 'granted' | 'just-granted' | 'denied';
 
 /** `interrupted`: by a call, a headset, or a playback that began. */
 export type CaptureEnd = 'stopped' | 'interrupted' | 'unavailable' | 'permission-denied';

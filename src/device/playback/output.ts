@@ -2,9 +2,7 @@ import { AudioContext, decodeAudioData } from 'react-native-audio-api';
 import type { Latch } from '../audio/latch';
 import { prepareToPlay } from '../audio/session';
 import type { PlaybackEnd } from '../audio/turns';
-import type { Clip } from './clip';
-
-const DECODING_RATE_HZ = 48_000;
+import { type Clip, DECODING_RATE_HZ } from './clip';
 
 // This library plays a buffer at its context's rate, whatever its own, and a context is slow to make.
 const contexts = new Map<number, AudioContext>();

@@ -1,8 +1,6 @@
 import type { Latch } from '../audio/latch';
 import type { PlaybackEnd } from '../audio/turns';
-import type { Clip } from './clip';
-
-const DECODING_RATE_HZ = 48_000;
+import { type Clip, DECODING_RATE_HZ } from './clip';
 
 /** Starts a clip and stops it when `end` is set. */
 export async function sound({ samples, sampleRateHz }: Clip, end: Latch<PlaybackEnd>): Promise<void> {

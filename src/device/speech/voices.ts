@@ -2,6 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { languageOf } from '@/catalogue';
 import type { LanguageCode } from '@/scoring';
 import { Latch } from '../audio/latch';
+import { Listeners } from '../listeners';
 import { chooseVoices, type InstalledVoice, type Voice } from './choose-voices';
 import { listVoices, onVoicesMayHaveChanged } from './engine';
 
@@ -16,14 +17,14 @@ const SECOND_LOOK_MS = 1500;
 
 let installed: InstalledVoice[] | null = null;
 let firstList: Latch<true> | undefined;
-const listeners = new Set<() => void>();
+const listeners = new Listeners();
 
 async function refresh(acceptsEmpty: boolean): Promise<void> {
   const voices = await listVoices();
   if (voices.length === 0 && !acceptsEmpty) return;
   installed = voices;
   firstList?.set(true);
-  listeners.forEach((listener) => listener());
+  listeners.notify();
 }
 
 function watch(): Promise<true> {
@@ -37,9 +38,8 @@ function watch(): Promise<true> {
 }
 
 function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
   void watch();
-  return () => listeners.delete(listener);
+  return listeners.subscribe(listener);
 }
 
 function voicesAmong(list: InstalledVoice[] | null, language: LanguageCode): LanguageVoices {

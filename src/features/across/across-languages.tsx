@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type Counterpart, type PhoneticSymbol, symbolById } from '@/catalogue';
 import { usePlaying } from '@/device';
 import { useSpeech } from '@/features/playback';
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { SymbolEntry } from '@/features/symbols';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/scoring';
 import { Entry, IconButton, Section, Text } from '@/ui';
 
@@ -31,11 +31,10 @@ function CounterpartEntry({ other, same, note }: Counterpart & { other: Phonetic
   const language = LANGUAGE_NAMES[other.languageCode];
   const likeness = same ? 'the same' : 'the nearest';
   return (
-    <Entry
+    <SymbolEntry
+      symbol={other}
       testID={`across-${other.languageCode}`}
       label={`${language}, ${likeness}: ${other.name}. ${note}`}
-      onPress={() => openSymbol(other.id)}
-      leading={<SymbolGlyph symbol={other} />}
       title={
         <Text variant="strong">
           {language} <Text variant="gloss">{likeness}</Text>

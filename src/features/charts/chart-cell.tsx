@@ -2,15 +2,22 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { PhoneticSymbol } from '@/catalogue';
-import { openSymbol } from '@/features/symbols';
+import { openSymbol } from '@/features/routes';
+import { describeBest } from '@/features/symbols';
+import { clamp } from '@/scoring/numbers';
 import { Ipa, ScoreBadge, scoreTone, Text, Touchable, TOUCH_TARGET, TYPE, useFontScale } from '@/ui';
 
 /** By symbol id. A symbol that has not been practised has none. */
 export type BestScores = Partial<Record<string, number>>;
 
+export interface ChartProps {
+  symbols: PhoneticSymbol[];
+  bestScores: BestScores;
+}
+
 /** The size of a cell at the reader's text size. */
 export function useCellSize(): { width: number; height: number } {
-  const scale = Math.min(Math.max(1, useFontScale()), TYPE.heading.maxScale);
+  const scale = clamp(useFontScale(), 1, TYPE.heading.maxScale);
   return { width: TOUCH_TARGET * scale, height: 50 * scale };
 }
 
@@ -26,7 +33,7 @@ interface ChartCellProps {
 export function ChartCell({ symbol, bestScores, kana, style }: ChartCellProps): ReactElement {
   const best = bestScores[symbol.id];
   const tone = best === undefined ? 'ink' : scoreTone(best);
-  const standing = best === undefined ? 'not practised' : `best score ${best}`;
+
   const glyph = (
     <Ipa spoken={symbol.name} variant={kana ? 'small' : 'heading'} tone={kana ? 'faded' : tone}>
       {kana?.ipa ?? symbol.glyph}
@@ -35,7 +42,7 @@ export function ChartCell({ symbol, bestScores, kana, style }: ChartCellProps): 
   return (
     <Touchable
       testID={`chart-${kana?.text ?? symbol.id}`}
-      label={[kana?.text, symbol.name, standing].filter(Boolean).join(', ')}
+      label={[kana?.text, symbol.name, describeBest(best ?? null)].filter(Boolean).join(', ')}
       onPress={() => openSymbol(symbol.id)}
       style={[styles.cell, style]}
     >

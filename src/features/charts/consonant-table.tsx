@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PhoneticSymbol } from '@/catalogue';
 import { type Colours, Plate, Row, space, Text, useStyles } from '@/ui';
 
-import { type BestScores, ChartCell, useCellSize } from './chart-cell';
+import { ChartCell, type ChartProps, useCellSize } from './chart-cell';
 import { ChartFrame } from './chart-frame';
 import { MANNER_COLUMNS, placeRows } from './consonant-layout';
 
@@ -13,13 +12,7 @@ const CAPTION =
 const SLOTS_IN_PAIRS = MANNER_COLUMNS.reduce((sum, { pairs }) => sum + (pairs ? 2 : 1), 0);
 
 /** The IPA's table turned on its side, with each place as a heading, so that it fits the narrowest phone. */
-export function ConsonantTable({
-  symbols,
-  bestScores,
-}: {
-  symbols: PhoneticSymbol[];
-  bestScores: BestScores;
-}): ReactElement {
+export function ConsonantTable({ symbols, bestScores }: ChartProps): ReactElement {
   const styles = useStyles(makeStyles);
   const cell = useCellSize();
   const table = (width: number): ReactElement => {

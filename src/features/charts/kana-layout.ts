@@ -1,6 +1,6 @@
 import { catalogueOf, type PhoneticSymbol } from '@/catalogue';
 
-export interface KanaCell {
+interface KanaCell {
   text: string;
   ipa: string;
   /** The kana's consonant, or its vowel where it has none. */

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { PhoneticSymbol } from '@/catalogue';
 import { arrowHead, straight } from '@/features/mouth/drawing/shapes';
 import { blend, distance, type Point } from '@/features/mouth/model/geometry';
 import { type Colours, Plate, Row, Section, Text, useStyles, useTheme } from '@/ui';
 
-import { type BestScores, ChartCell, useCellSize } from './chart-cell';
+import { type BestScores, ChartCell, type ChartProps, useCellSize } from './chart-cell';
 import { ChartFrame } from './chart-frame';
 import {
   chartHeight,
@@ -35,13 +34,7 @@ const TEXTS: Record<VowelFamily['name'], { title: string; caption: string }> = {
   },
 };
 
-export function VowelCharts({
-  symbols,
-  bestScores,
-}: {
-  symbols: PhoneticSymbol[];
-  bestScores: BestScores;
-}): ReactElement {
+export function VowelCharts({ symbols, bestScores }: ChartProps): ReactElement {
   const styles = useStyles(makeStyles);
   const cell = useCellSize();
   return (

@@ -1,6 +1,7 @@
 import type { PhoneticSymbol, VowelFeatures, VowelShape } from '@/catalogue';
 import type { Point } from '@/features/mouth/model/geometry';
 import { BACKNESS, OPENNESS } from '@/features/mouth/model/tongue';
+import { clamp } from '@/scoring/numbers';
 
 export type Vowel = PhoneticSymbol & { features: VowelFeatures };
 
@@ -34,7 +35,7 @@ function spreadOut(wanted: number[], gap: number, width: number): number[] {
   for (const centre of wanted) {
     let run = { start: centre, count: 1 };
     for (;;) {
-      run.start = Math.max(gap / 2, Math.min(run.start, width - gap * (run.count - 0.5)));
+      run.start = clamp(run.start, gap / 2, width - gap * (run.count - 0.5));
       const last = runs[runs.length - 1];
       if (!last || last.start + last.count * gap <= run.start) break;
       runs.pop();

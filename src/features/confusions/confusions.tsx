@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { contrastForPhones, symbolsForPhone } from '@/catalogue';
-import { spokenTip } from '@/features/result/result-wording';
-import { openDrill } from '@/features/round';
-import { openSymbol } from '@/features/symbols';
+import { contrastForPhones, spokenTip, symbolsForPhone } from '@/catalogue';
+import { openDrill, openSymbol } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
 import { type Confusion, useLanguageStats } from '@/storage';
 import { Entry, Icon, type IconName, Ipa, Row, Section, Text, type Tone } from '@/ui';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { describeDay } from '@/features/progress/dates';
-import { openPairs, openQuiz, recentRecord, recentScore } from '@/features/round';
+import { recentRecord, recentScore } from '@/features/round';
+import { openCheck, openPairs, openQuiz } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
 import { type DrillKind, localDay, type Tally, useLanguageStats, useToday } from '@/storage';
 import { Entry, ScoreBadge, Section, Text } from '@/ui';
@@ -36,7 +36,7 @@ export function DrillResults({ language }: { language: LanguageCode }): ReactEle
       })}
       <Entry
         label={`Sound check, ${checked}`}
-        onPress={() => router.push(`/check/${language}`)}
+        onPress={() => openCheck(language)}
         title={<Text variant="strong">Sound check</Text>}
         detail={checked}
         chevron

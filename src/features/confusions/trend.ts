@@ -10,8 +10,7 @@ const REAL_CHANGE = 0.15;
 const MIN_COUNT = 2;
 const SHOWN = 5;
 
-export const rateOf = ({ count, opportunities }: Confusion['recent']): number =>
-  count / Math.max(1, opportunities);
+const rateOf = ({ count, opportunities }: Confusion['recent']): number => count / Math.max(1, opportunities);
 
 export function trendOf({ recent, earlier }: Confusion): Trend {
   if (recent.count === 0) return 'gone';

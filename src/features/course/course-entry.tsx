@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { openCheck, openToday } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
 import { Entry, Ipa, Text } from '@/ui';
 
 import { isFinished } from './plan/session';
-import { openCheck, openToday } from './routes';
 import { type Course, isNewcomer, useCourse, useTodaysSession } from './use-course';
 import { describeTimeLeft, glyphsOf, namesOf } from './wording';
 

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openCheck, openToday } from '@/features/routes';
 import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
 import { addDays, useSettings } from '@/storage';
 import { Button, Entry, Ipa, Row, Rule, space, Stack, Text } from '@/ui';
 
 import { isFinished, planSession } from './plan/session';
-import { openCheck, openToday } from './routes';
 import { SoundTable } from './today/sound-table';
 import { WeekStrip } from './today/week-strip';
 import { type Course, isNewcomer, useCourse, useTodaysSession } from './use-course';

@@ -1,4 +1,4 @@
-import { catalogueOf, type PhoneticSymbol, symbolById } from '@/catalogue';
+import { type PhoneticSymbol, symbolById, tipFor } from '@/catalogue';
 import { counted } from '@/ui';
 
 import type { Mistake, Session, SessionItem } from './plan/record';
@@ -21,11 +21,5 @@ export const glyphsOf = ({ items }: Session): string =>
 export const namesOf = ({ items }: Session): string =>
   items.map((item) => `${symbolOf(item).name} (${item.reason})`).join('; ');
 
-/** What to move: the symbol's tip for that very mistake, or else its general one. */
-export function adviceFor(symbol: PhoneticSymbol, made: Mistake | undefined): string {
-  const own = catalogueOf(symbol.languageCode).tips.filter(({ symbolId }) => symbolId === symbol.id);
-  const tip =
-    own.find(({ mistake }) => made && mistake?.asked === made.asked && mistake.heard === made.heard) ??
-    own.find(({ mistake, component }) => !mistake && component === 'sound');
-  return tip?.text ?? symbol.description;
-}
+export const adviceFor = (symbol: PhoneticSymbol, made: Mistake | undefined): string =>
+  tipFor(symbol.id, 'sound', made) ?? symbol.description;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { PhoneticSymbol } from '@/catalogue';
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
-import { storage, useSymbolStats } from '@/storage';
-import { Entry, ScoreBadge, showToast, SwipeRow, Text } from '@/ui';
+import { describeBest, SymbolEntry, useBestScore } from '@/features/symbols';
+import { storage } from '@/storage';
+import { ScoreBadge, showToast, SwipeRow } from '@/ui';
 
 const WORDS_SHOWN = 3;
 
@@ -14,7 +14,7 @@ export function FavouriteEntry({
   symbol: PhoneticSymbol;
   addedAt: string;
 }): ReactElement {
-  const best = useSymbolStats(symbol.id)?.bestScore ?? null;
+  const best = useBestScore(symbol.id);
   const words = symbol.examples.slice(0, WORDS_SHOWN).map(({ word }) => word.text);
 
   function remove(): void {
@@ -27,12 +27,10 @@ export function FavouriteEntry({
 
   return (
     <SwipeRow deleteLabel={`Remove ${symbol.name} from favourites`} onDelete={remove}>
-      <Entry
+      <SymbolEntry
+        symbol={symbol}
         testID={`favourite-${symbol.id}`}
-        label={`${symbol.name}, ${best === null ? 'not practised' : `best score ${best}`}`}
-        onPress={() => openSymbol(symbol.id)}
-        leading={<SymbolGlyph symbol={symbol} />}
-        title={<Text variant="strong">{symbol.name}</Text>}
+        label={`${symbol.name}, ${describeBest(best)}`}
         detail={words.join(', ')}
         trailing={<ScoreBadge score={best} />}
       />

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { LANGUAGES, symbolById } from '@/catalogue';
+import { openLanguage, openReview } from '@/features/routes';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { type LanguageFilter, reviewOrder, useFavourites } from '@/storage';
 import { Button, EmptyState, Screen, Section, Segments, useFontScale } from '@/ui';
@@ -39,7 +40,7 @@ export function FavouritesScreen(): ReactElement {
     );
   }
 
-  const reviewAll = (): void => router.push(`/symbol/${shown[0]}?review=${filter}`);
+  const reviewAll = (): void => openReview(shown[0], filter);
   return (
     <Screen title="Favourites" footer={shown.length > 0 && <Button label="Review all" onPress={reviewAll} />}>
       <Segments label="Language" options={filtersOf(narrow)} value={filter} onChange={setFilter} />
@@ -49,7 +50,7 @@ export function FavouritesScreen(): ReactElement {
           message="Tap the star on any symbol."
           action={{
             label: `Browse ${LANGUAGE_NAMES[filter]}`,
-            onPress: () => router.push(`/language/${filter}`),
+            onPress: () => openLanguage(filter),
           }}
         />
       )}

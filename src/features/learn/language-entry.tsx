@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Language, symbolCountOf } from '@/catalogue';
+import { openLanguage } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
 import { useLanguageSummary } from '@/storage';
 import { Entry, LARGE_TEXT, ProgressBar, Row, ScoreBadge, space, Stack, Text, useFontScale } from '@/ui';
@@ -32,7 +32,7 @@ export function LanguageEntry({ language, lastUsed }: LanguageEntryProps): React
     <Entry
       testID={`language-${code}`}
       label={label.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/language/${code}`)}
+      onPress={() => openLanguage(code)}
       leading={
         roomy && (
           <Text variant="score" tone={lastUsed ? 'rubric' : 'ink'} align="center" style={styles.emblem}>

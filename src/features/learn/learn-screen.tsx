@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LANGUAGES } from '@/catalogue';
 import { TodayPanel } from '@/features/course';
+import { openSearch } from '@/features/routes';
 import { useSettings } from '@/storage';
 import { IconButton, Screen, Section } from '@/ui';
 
@@ -10,7 +10,7 @@ import { LanguageEntry } from './language-entry';
 
 export function LearnScreen(): ReactElement {
   const { lastLanguage } = useSettings();
-  const search = (): void => router.push({ pathname: '/search', params: { language: lastLanguage ?? 'en' } });
+  const search = (): void => openSearch(lastLanguage ?? 'en');
   return (
     <Screen title="Learn" actions={<IconButton icon="search" label="Search" onPress={search} />}>
       <TodayPanel />

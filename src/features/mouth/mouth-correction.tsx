@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { nearestSymbolForPhone } from '@/catalogue';
+import { nameOfPhone } from '@/catalogue';
 import type { LanguageCode } from '@/scoring';
 import { Ipa, Plate } from '@/ui';
 
@@ -21,7 +21,7 @@ export function MouthCorrection({ language, asked, heard }: MouthCorrectionProps
   if (!correction) return null;
   const { from, to, target, advice } = correction;
   const named = (role: string, ipa: string): ReactElement => (
-    <Ipa variant="small" spoken={`${role}: ${nearestSymbolForPhone(ipa, language)?.name}`}>
+    <Ipa variant="small" spoken={`${role}: ${nameOfPhone(ipa, language)}`}>
       {`${role} ${ipa}`}
     </Ipa>
   );

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
 
+import { clamp } from '@/scoring/numbers';
+
 /** Long enough to see where the movement starts. */
 const HOLD_MS = 600;
 const MOVE_MS = 900;
@@ -24,7 +26,7 @@ export function useMovement(hasMovement: boolean): Movement {
     let startMs: number | undefined;
     let frame = requestAnimationFrame(function step(nowMs) {
       startMs ??= nowMs;
-      const elapsed = Math.min(1, Math.max(0, (nowMs - startMs - HOLD_MS) / MOVE_MS));
+      const elapsed = clamp((nowMs - startMs - HOLD_MS) / MOVE_MS, 0, 1);
       setProgress(ease(elapsed));
       if (elapsed < 1) frame = requestAnimationFrame(step);
     });

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Contrast } from '@/catalogue';
-import { openDrill, recentRecord, recentScore } from '@/features/round';
+import { recentRecord, recentScore } from '@/features/round';
+import { openDrill } from '@/features/routes';
 import { useLanguageStats } from '@/storage';
 import { Entry, Icon, Ipa, LARGE_TEXT, Row, scoreTone, Stack, Text, useFontScale } from '@/ui';
 

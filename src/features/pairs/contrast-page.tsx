@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { type Contrast, symbolById } from '@/catalogue';
 import { MissingVoiceNotice } from '@/features/playback';
-import { openDrill, recentRecord } from '@/features/round';
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { recentRecord } from '@/features/round';
+import { openDrill } from '@/features/routes';
+import { SymbolEntry } from '@/features/symbols';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { useLanguageStats } from '@/storage';
-import { Button, Entry, Row, Screen, Section, space, Stack, Text } from '@/ui';
+import { Button, Row, Screen, Section, space, Stack, Text } from '@/ui';
 
 import { ContrastTitle } from './contrast-title';
 import { PairList } from './pair-list';
@@ -64,14 +65,7 @@ export function ContrastPage({ contrast }: { contrast: Contrast }): ReactElement
       <PairList contrast={contrast} pairs={pairs} />
       <Section title="How to say them">
         {symbols.map((symbol) => (
-          <Entry
-            key={symbol.id}
-            chevron
-            label={symbol.name}
-            leading={<SymbolGlyph symbol={symbol} />}
-            title={<Text>{symbol.name}</Text>}
-            onPress={() => openSymbol(symbol.id)}
-          />
+          <SymbolEntry key={symbol.id} symbol={symbol} chevron title={<Text>{symbol.name}</Text>} />
         ))}
       </Section>
     </Screen>

@@ -4,7 +4,7 @@ import { catalogueOf, contrastById } from '@/catalogue';
 import { LANGUAGE_CODES } from '@/scoring';
 
 import { focusIn, SIDES } from './difference';
-import { correctionFor, substitutionIn } from './wording';
+import { adviceFor, substitutionIn } from './wording';
 
 function marked(contrastId: string) {
   const { pairs, kind } = contrastById(contrastId)!;
@@ -50,5 +50,5 @@ test('the correction is the tip for the very mistake that was made', () => {
   const trial = { pair: contrast.pairs[0], side: 0 as const };
   const tip = catalogueOf('en').tips.find(({ mistake }) => mistake?.asked === 'θ' && mistake.heard === 's');
   expect(substitutionIn(trial, contrast.kind)).toEqual({ asked: 'θ', heard: 's' });
-  expect(correctionFor(contrast, trial)).toBe(tip!.text);
+  expect(adviceFor(contrast, trial)).toBe(tip!.text);
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Contrast } from '@/catalogue';
+import { type Contrast, spokenWord } from '@/catalogue';
 import { AccentPattern, accentPatternOf, describeAccent } from '@/features/accent';
-import { Choice, type ChoiceMark, Choices, spokenWord } from '@/features/round';
+import { Choice, type ChoiceMark, Choices } from '@/features/round';
 import { glossOf } from '@/features/symbols';
 import { space, Text, Transcription } from '@/ui';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { Contrast } from '@/catalogue';
+import { type Contrast, spokenWord } from '@/catalogue';
 import { MouthCorrection } from '@/features/mouth';
 import { MissingVoiceNotice } from '@/features/playback';
-import { type ChoiceMark, Prompt, quoted, spokenWord, Stage } from '@/features/round';
+import { type ChoiceMark, Prompt, quoted, Stage } from '@/features/round';
 import { Text } from '@/ui';
 
 import { otherSide, type Side } from './difference';
@@ -11,7 +11,7 @@ import { PairChoices } from './pair-choices';
 import { speakerFor } from './speakers';
 import type { Trial } from './trials';
 import { usePairPlayer } from './use-pair-player';
-import { correctionFor, substitutionIn } from './wording';
+import { adviceFor, substitutionIn } from './wording';
 
 interface SpeakingQuestionProps {
   contrast: Contrast;
@@ -78,7 +78,7 @@ function Verdict({ contrast, trial, heard, muted }: SpeakingQuestionProps): Reac
   if (heard === side) return <Prompt mark="right" text={`That was clearly ${quoted(pair[side])}`} />;
 
   const text = heard === null ? 'Not clearly either word' : `That sounded closer to ${quoted(other)}`;
-  const advice = heard === null ? UNSURE_ADVICE : correctionFor(contrast, trial);
+  const advice = heard === null ? UNSURE_ADVICE : adviceFor(contrast, trial);
   return (
     <>
       <Prompt mark={heard === null ? 'unsure' : 'wrong'} text={text} announcement={`${text}. ${advice}`} />

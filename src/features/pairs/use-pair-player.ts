@@ -1,8 +1,7 @@
 import type { Contrast } from '@/catalogue';
-import { type PlaybackEnd, playHum, speak, useVoices } from '@/device';
-import { useSpeech } from '@/features/playback';
+import { type PlaybackEnd, speak, useVoices } from '@/device';
+import { hum, useSpeech } from '@/features/playback';
 import { nativeClipsOf, playNative } from '@/features/voices';
-import { moraeOf } from '@/scoring';
 import { storage } from '@/storage';
 import { showToast } from '@/ui';
 
@@ -24,16 +23,15 @@ export function usePairPlayer({ languageCode: language }: Contrast): PairPlayer 
   const voices = useVoices(language).voices.slice(0, MOST_VOICES);
 
   async function play(pair: Pair, side: Side, speaker: Speaker): Promise<PlaybackEnd> {
-    const { id: key, phones, speechText: text } = pair[side];
+    const { id: key, speechText: text } = pair[side];
     if (speaker.kind === 'native') return playNative(speaker.clips[side], key);
-    const { volume, pitch, rate: usualRate } = storage.settings();
-    const rate = usualRate * speaker.rate;
+    const { volume, pitch, rate } = storage.settings();
     const end = await (speaker.kind === 'hum'
-      ? playHum({ highs: moraeOf(phones).map(({ high }) => high), rate, volume, key })
+      ? hum(pair[side], speaker.rate)
       : speak({
           text,
           language,
-          rate,
+          rate: rate * speaker.rate,
           pitch: pitch * speaker.pitch,
           volume,
           key,

@@ -1,4 +1,4 @@
-import { catalogueOf, type Contrast, symbolById } from '@/catalogue';
+import { type Contrast, symbolById, tipFor } from '@/catalogue';
 import type { ScoreComponent } from '@/scoring';
 
 import { focusIn, otherSide } from './difference';
@@ -31,13 +31,6 @@ export function substitutionIn(
   return asked && heard ? { asked, heard } : undefined;
 }
 
-/** What to change after saying the other word: the tip for that very mistake, else the symbol's own. */
-export function correctionFor(contrast: Contrast, trial: Trial): string {
-  const symbolId = contrast.symbolIds[trial.side];
-  const tips = catalogueOf(contrast.languageCode).tips.filter((tip) => tip.symbolId === symbolId);
-  const said = substitutionIn(trial, contrast.kind);
-  const tip =
-    tips.find(({ mistake }) => said && mistake?.asked === said.asked && mistake.heard === said.heard) ??
-    tips.find(({ mistake, component }) => !mistake && component === COMPONENTS[contrast.kind]);
-  return tip?.text ?? contrast.hint;
-}
+/** What to change after saying the other word. */
+export const adviceFor = ({ symbolIds, kind, hint }: Contrast, trial: Trial): string =>
+  tipFor(symbolIds[trial.side], COMPONENTS[kind], substitutionIn(trial, kind)) ?? hint;

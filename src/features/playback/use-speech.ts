@@ -20,10 +20,14 @@ export function showMissingVoiceToast(language: LanguageCode): void {
   showToast({ message: `Install ${language === 'en' ? 'an' : 'a'} ${name} voice in system settings` });
 }
 
+export function useSilenceOnLeaving(): void {
+  useFocusEffect(useCallback(() => stopPlayback, []));
+}
+
 /** The device's voice at the learner's rate, pitch and volume. It falls silent when the screen is left. */
 export function useSpeech(language: LanguageCode): Speech {
   const { status } = useVoices(language);
-  useFocusEffect(useCallback(() => () => void stopPlayback(), []));
+  useSilenceOnLeaving();
 
   async function playText(text: string, key?: string): Promise<PlaybackEnd> {
     const { rate, pitch, volume } = storage.settings();

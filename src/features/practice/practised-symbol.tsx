@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { catalogueOf, type ExampleWord, type PhoneticSymbol } from '@/catalogue';
-import { SymbolGlyph } from '@/features/symbols';
-import { useSymbolStats } from '@/storage';
+import { type ExampleWord, type PhoneticSymbol, tipFor } from '@/catalogue';
+import { SymbolGlyph, useBestScore } from '@/features/symbols';
 import { Entry, ScoreBadge, Text } from '@/ui';
 
 /** The symbol that a word practises, with its best score so far. */
 export function PractisedSymbol({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
-  const best = useSymbolStats(symbol.id)?.bestScore ?? null;
+  const best = useBestScore(symbol.id);
   return (
     <Entry
       label={`Practising ${symbol.name}${best === null ? '' : `, best score ${best}`}`}
@@ -28,13 +27,9 @@ export function PractisedSymbol({ symbol }: { symbol: PhoneticSymbol }): ReactEl
 /** What to do with the mouth before speaking, and whether the symbol can be judged by itself. */
 export function PracticeHint({ example }: { example: ExampleWord }): ReactElement {
   const practised = ['stress', 'accent'].includes(example.focus.feature) ? 'pitch' : 'sound';
-  const tip = catalogueOf(example.word.languageCode).tips.find(
-    ({ symbolId, component, mistake }) =>
-      symbolId === example.symbolId && component === practised && !mistake,
-  );
   return (
     <Text variant="small" tone="faded" align="center" style={styles.hint}>
-      {tip?.text}
+      {tipFor(example.symbolId, practised)}
       {example.focus.feature === 'word' && ' The word is rated as a whole.'}
     </Text>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Word } from '@/catalogue';
 import { AccentPattern, accentPatternOf } from '@/features/accent';
-import { hum, type Speech } from '@/features/playback';
+import { MelodyButton, type Speech } from '@/features/playback';
 import { glossOf } from '@/features/symbols';
 import { NativeSpeakerButton } from '@/features/voices';
 import type { Focus } from '@/scoring';
@@ -48,16 +48,7 @@ export function WordHeading({ word, focus, speech, muted }: WordHeadingProps): R
           onPress={() => speech.playWord(word)}
         />
         <NativeSpeakerButton word={word} disabled={muted} />
-        {japanese && (
-          <Button
-            kind="outline"
-            icon="melody"
-            label="Melody"
-            spoken="Hear the melody as a hum"
-            disabled={muted}
-            onPress={() => hum(word)}
-          />
-        )}
+        {japanese && <MelodyButton word={word} kind="outline" disabled={muted} />}
       </Row>
     </Stack>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { exampleById, symbolById } from '@/catalogue';
 import { playSamples, stopPlayback, usePlaying } from '@/device';
-import { openPractice } from '@/features/symbols';
+import { openPractice } from '@/features/routes';
 import { type Attempt, type Day, dayOf, isScored, keyOf, storage, wallClockOf } from '@/storage';
 import { Entry, Icon, IconButton, Ipa, ScoreBadge, showToast, SwipeRow, Text, TOUCH_TARGET } from '@/ui';
 

@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { stopPlayback } from '@/device';
+import { useSilenceOnLeaving } from '@/features/playback';
 import type { LanguageCode } from '@/scoring';
 import { keyOf, type Log, useHistory, useToday } from '@/storage';
 import { Button, Notice, Row, Section, Segments, space, Text } from '@/ui';
@@ -22,7 +21,7 @@ interface HistoryProps {
 
 export function History({ language, hasTakes, hasDrills }: HistoryProps): ReactElement | null {
   const [chosen, setChosen] = useState<Log>('takes');
-  useFocusEffect(useCallback(() => () => void stopPlayback(), []));
+  useSilenceOnLeaving();
   if (!hasTakes && !hasDrills) return null;
 
   const hasBoth = hasTakes && hasDrills;

@@ -1,18 +1,16 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGES, symbolCountOf } from '@/catalogue';
+import { symbolCountOf } from '@/catalogue';
 import { Confusions, DrillResults } from '@/features/confusions';
+import { openLanguage } from '@/features/routes';
 import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
 import { useLanguageStats, useLanguageSummary, useSettings } from '@/storage';
-import { EmptyState, Figure, LoadingState, Row, Screen, Segments, space } from '@/ui';
+import { EmptyState, Figure, LanguageSegments, LoadingState, Row, Screen, space } from '@/ui';
 
 import { DailyScores } from './daily-scores';
 import { History } from './history';
 import { WeakestSymbols } from './weakest-symbols';
-
-const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 
 export function ProgressScreen(): ReactElement {
   const lastUsed = useSettings().lastLanguage ?? 'en';
@@ -21,12 +19,7 @@ export function ProgressScreen(): ReactElement {
   const language = choice?.lastUsed === lastUsed ? choice.language : lastUsed;
   return (
     <Screen title="Progress">
-      <Segments
-        label="Language"
-        options={OPTIONS}
-        value={language}
-        onChange={(chosen) => setChoice({ language: chosen, lastUsed })}
-      />
+      <LanguageSegments value={language} onChange={(chosen) => setChoice({ language: chosen, lastUsed })} />
       <LanguageProgress key={language} language={language} />
     </Screen>
   );
@@ -48,7 +41,7 @@ function LanguageProgress({ language }: { language: LanguageCode }): ReactElemen
           message="Say a word, and its score will be kept here."
           action={{
             label: `Practise ${LANGUAGE_NAMES[language]}`,
-            onPress: () => router.push(`/language/${language}`),
+            onPress: () => openLanguage(language),
           }}
         />
       ) : (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { symbolById } from '@/catalogue';
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { SymbolEntry } from '@/features/symbols';
 import { rankByWeakness, type SymbolStats } from '@/storage';
-import { Entry, ScoreBadge, Section, Text } from '@/ui';
+import { ScoreBadge, Section, Text } from '@/ui';
 
 const SHOWN = 5;
 
@@ -17,13 +17,11 @@ export function WeakestSymbols({ symbols }: { symbols: Record<string, SymbolStat
   return (
     <Section title="Weakest symbols" action={<Text variant="gloss">recent average</Text>}>
       {weakest.map(({ symbol, recentAverage, stats }) => (
-        <Entry
+        <SymbolEntry
           key={symbol.id}
+          symbol={symbol}
           testID={`weak-${symbol.id}`}
           label={`${symbol.name}, recent average ${recentAverage}, best ${stats.bestScore}`}
-          onPress={() => openSymbol(symbol.id)}
-          leading={<SymbolGlyph symbol={symbol} />}
-          title={<Text variant="strong">{symbol.name}</Text>}
           detail={`last ${stats.lastScore} · best ${stats.bestScore}`}
           trailing={<ScoreBadge score={recentAverage} />}
           chevron

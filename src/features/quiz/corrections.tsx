@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nearestSymbolForPhone, type Word } from '@/catalogue';
-import { openSymbol } from '@/features/symbols';
+import { nameOfPhone, nearestSymbolForPhone, type Word } from '@/catalogue';
+import { openSymbol } from '@/features/routes';
 import { Entry, Ipa, Text } from '@/ui';
 
 import type { Step } from './align';
-import { nameOfKey, STRESS_MARK } from './keys';
+import { STRESS_MARK } from './keys';
 import type { Marking } from './mark';
 
 /** After more than a few, the whole answer teaches better than a list does. */
@@ -26,7 +26,7 @@ function correctionOf({ phoneIndex, written }: Step, { phones, languageCode }: W
   return {
     ipa,
     remark: `You wrote /${written}/ for this.`,
-    spokenRemark: `You wrote ${nameOfKey(written, languageCode)}.`,
+    spokenRemark: `You wrote ${nameOfPhone(written, languageCode)}.`,
   };
 }
 
@@ -47,7 +47,7 @@ export function Corrections({ word, marking }: { word: Word; marking: Marking })
     <View>
       {corrections.slice(0, MOST_CORRECTIONS).map(({ ipa, remark, spokenRemark = remark }, index) => {
         const symbol = nearestSymbolForPhone(ipa, word.languageCode);
-        const name = nameOfKey(ipa, word.languageCode);
+        const name = nameOfPhone(ipa, word.languageCode);
         return (
           <Entry
             key={index}

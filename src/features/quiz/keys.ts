@@ -1,4 +1,4 @@
-import { catalogueOf, nearestSymbolForPhone, type PhoneticSymbol, type Word } from '@/catalogue';
+import { catalogueOf, type PhoneticSymbol, type Word } from '@/catalogue';
 import { isLong, type LanguageCode, phonesOf, withoutLength } from '@/scoring';
 
 export const LENGTH_MARK = 'ː';
@@ -60,7 +60,3 @@ export function press(
   const isMisplaced = (isMark(glyph) && written.includes(glyph)) || (glyph === ACCENT_MARK && !last);
   return isMisplaced || written.length >= MOST_KEYS ? undefined : [...written, glyph];
 }
-
-/** What a screen reader calls a key, or part of one. */
-export const nameOfKey = (key: string, language: LanguageCode): string =>
-  nearestSymbolForPhone(key, language)?.name ?? key;

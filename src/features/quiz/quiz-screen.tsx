@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isLanguageCode, languageOf } from '@/catalogue';
-import { openQuiz, recentRecord } from '@/features/round';
+import { recentRecord } from '@/features/round';
+import { openQuiz } from '@/features/routes';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import type { LanguageCode } from '@/scoring';
 import { useLanguageStats } from '@/storage';

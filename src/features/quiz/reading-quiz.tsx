@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Word } from '@/catalogue';
+import { spokenTranscription, spokenWord, type Word } from '@/catalogue';
 import { useSpeech } from '@/features/playback';
 import {
   Choice,
@@ -11,8 +11,6 @@ import {
   quoted,
   RoundScreen,
   saveAnswer,
-  spokenTranscription,
-  spokenWord,
   Stage,
   useRound,
 } from '@/features/round';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import type { Word } from '@/catalogue';
+import { spokenTranscription, spokenWord, type Word } from '@/catalogue';
 import { usePlaying } from '@/device';
-import { spokenTranscription, spokenWord } from '@/features/round';
-import { glossOf } from '@/features/symbols';
-import { Entry, Icon, Row, space, Text, Transcription } from '@/ui';
+import { glossOf, WordLine } from '@/features/symbols';
+import { Entry, Icon } from '@/ui';
 
 interface WordEntryProps {
   word: Word;
@@ -20,18 +18,9 @@ export function WordEntry({ word, onPlay }: WordEntryProps): ReactElement {
     <Entry
       label={`${onPlay ? 'Play ' : ''}${spokenWord(word)}: ${spokenTranscription(word)}`}
       onPress={onPlay}
-      title={
-        <Row align="baseline" wrap style={styles.headword}>
-          <Text variant="entry" language={word.languageCode}>
-            {word.text}
-          </Text>
-          <Transcription phones={word.phones} variant="entry" />
-        </Row>
-      }
+      title={<WordLine word={word} />}
       detail={glossOf(word)}
       trailing={onPlay && <Icon name="speaker" tone={playing ? 'rubric' : 'faded'} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ headword: { columnGap: space(2.5) } });

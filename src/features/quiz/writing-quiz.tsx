@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PhoneticSymbol, Word } from '@/catalogue';
+import { nameOfPhone, type PhoneticSymbol, type Word } from '@/catalogue';
 import { haptic } from '@/device';
 import { type Speech, useSpeech } from '@/features/playback';
 import { nextLabel, RoundScreen, saveAnswer, Stage, useRound } from '@/features/round';
@@ -11,7 +11,7 @@ import { announce, Button, IconButton, Row, Stack, Text, TOUCH_TARGET } from '@/
 
 import { Corrections } from './corrections';
 import { IpaKeypad } from './ipa-keypad';
-import { keypadOf, nameOfKey, press } from './keys';
+import { keypadOf, press } from './keys';
 import { type Marking, markTranscription } from './mark';
 import { drawWritingQuestions } from './questions';
 import { HEADS, QuizSummary } from './quiz-summary';
@@ -35,7 +35,7 @@ export function WritingQuiz({ language }: { language: LanguageCode }): ReactElem
   }
   function erase(): void {
     setWritten((keys) => keys.slice(0, -1));
-    announce(`Deleted ${nameOfKey(written[written.length - 1], language)}`);
+    announce(`Deleted ${nameOfPhone(written[written.length - 1], language)}`);
   }
   function check(): void {
     const marking = markTranscription(word, written);

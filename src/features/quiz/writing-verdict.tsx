@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Word } from '@/catalogue';
-import { Prompt, spokenTranscription } from '@/features/round';
+import { spokenTranscription, type Word } from '@/catalogue';
+import { Prompt } from '@/features/round';
 import { formatTranscription } from '@/scoring';
 import { space, Stack, Text, Transcription } from '@/ui';
 

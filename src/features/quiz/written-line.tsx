@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { nameOfPhone } from '@/catalogue';
 import type { LanguageCode } from '@/scoring';
 import { type Colours, Ipa, Text, type Tone, TYPE, useStyles } from '@/ui';
-
-import { nameOfKey } from './keys';
 
 const HINTS: Record<LanguageCode, string> = {
   en: 'Write its sounds. Stress is optional.',
@@ -23,7 +22,7 @@ interface WrittenLineProps {
 /** The answer so far, between slashes on a ruled line. */
 export function WrittenLine({ written, language, tone }: WrittenLineProps): ReactElement {
   const styles = useStyles(makeStyles);
-  const names = written.map((key) => nameOfKey(key, language)).join('; ');
+  const names = written.map((key) => nameOfPhone(key, language)).join('; ');
   return (
     <View style={styles.line}>
       {written.length === 0 ? (

@@ -5,7 +5,7 @@ import type { Take, TakeAnalyser } from '@/scoring';
 import type { RecordingFailure } from './failures';
 import { meterLevel } from './level';
 
-export const MAX_TAKE_MS = 5000;
+const MAX_TAKE_MS = 5000;
 /** Fingers lift with the last sound, which is then still on its way from the microphone. */
 const TAIL_MS = 100;
 /** A microphone that is waking up gives zeros. Zeros for longer are a muted one, and the scorer says so. */
@@ -19,7 +19,7 @@ type Analyser = Pick<TakeAnalyser, 'push' | 'finish'>;
 
 export interface TakeDevices {
   microphone: Microphone;
-  createAnalyser(): PromiseLike<Result<Analyser, unknown>>;
+  createAnalyser(): Promise<Result<Analyser, unknown>>;
   /** `listening` comes only once audio flows: it is the learner's cue. */
   onPhase(phase: TakePhase): void;
   /** 0–1, for each buffer. */

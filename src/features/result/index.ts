@@ -1,2 +1,3 @@
 export type * from './outcome';
+export { isOtherWord } from './phone-marks';
 export * from './result-sheet';

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { nameOfPhone, spokenTip } from '@/catalogue';
 import { announce, Notice } from '@/ui';
 
 import type { Outcome } from './outcome';
-import { nameOfPhone, spokenTip } from './result-wording';
 
 interface PhoneAdviceProps {
   outcome: Outcome;

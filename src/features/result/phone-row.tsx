@@ -17,7 +17,7 @@ import {
 
 import type { Outcome } from './outcome';
 import { markPhone, type Verdict } from './phone-marks';
-import { describePhone } from './result-wording';
+import { describePhone } from './wording';
 
 const VERDICT_MARKS: Record<Verdict, { tone: Tone; icon: IconName }> = {
   good: { tone: 'good', icon: 'check' },

@@ -5,9 +5,10 @@ import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { symbolsForPhone, type Word } from '@/catalogue';
 import { AccentPattern, accentPatternOf } from '@/features/accent';
-import { hum } from '@/features/playback';
+import { MelodyButton } from '@/features/playback';
 import type { PitchCurves } from '@/scoring';
-import { Button, FONTS, Row, Section, space, Text, useTheme } from '@/ui';
+import { clamp } from '@/scoring/numbers';
+import { FONTS, Row, Section, space, Text, useTheme } from '@/ui';
 
 import {
   alongWord,
@@ -42,24 +43,11 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
     line<number | null>()
       .defined((pitch) => pitch !== null)
       .x((_, index) => width * evenlySpaced(alongWord(index, curve.length), ends))
-      .y((pitch) => HEIGHT / 2 - Math.max(-1, Math.min(1, pitch ?? 0)) * (HEIGHT / 2 - INSET))
+      .y((pitch) => HEIGHT / 2 - clamp(pitch ?? 0, -1, 1) * (HEIGHT / 2 - INSET))
       .curve(curveMonotoneX)(curve) ?? '';
 
   return (
-    <Section
-      title="Pitch"
-      action={
-        morae && (
-          <Button
-            kind="plain"
-            icon="melody"
-            label="Melody"
-            spoken="Hear the melody as a hum"
-            onPress={() => hum(word)}
-          />
-        )
-      }
-    >
+    <Section title="Pitch" action={morae && <MelodyButton word={word} kind="plain" />}>
       <View
         accessible
         role="img"

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { contrastForPhones } from '@/catalogue';
 import { MouthCorrection } from '@/features/mouth';
+import { openDrill } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
 import { Button } from '@/ui';
 
@@ -26,7 +26,7 @@ export function Remedy({ language, asked, heard, onLeave }: RemedyProps): ReactE
           label="Drill these two sounds"
           onPress={() => {
             onLeave();
-            router.push(`/drill/${contrast.id}`);
+            openDrill(contrast.id);
           }}
         />
       )}

@@ -17,7 +17,7 @@ import { firstSubstitution, isOtherWord } from './phone-marks';
 import { PhoneRow } from './phone-row';
 import { PitchPlot } from './pitch-plot';
 import { Remedy } from './remedy';
-import { announcementOf } from './result-wording';
+import { announcementOf } from './wording';
 import { ScoreSummary } from './score-summary';
 import { TipList } from './tip-list';
 

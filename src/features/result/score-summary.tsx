@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Assessment } from '@/scoring';
 import { LARGE_TEXT, ProgressBar, Row, scoreTone, space, Stack, Text, useFontScale } from '@/ui';
 
-import { describeChange, verdictOf } from './result-wording';
+import { describeChange, verdictOf } from './wording';
 
 interface ScoreSummaryProps {
   assessment: Assessment;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spokenTip } from '@/catalogue';
 import type { LanguageCode, Tip } from '@/scoring';
 import { Row, space, Text } from '@/ui';
-
-import { spokenTip } from './result-wording';
 
 interface TipListProps {
   tips: readonly Tip[];

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { openPairs, openQuiz } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
 import { Button, Row, space } from '@/ui';
-
-import { openPairs, openQuiz } from './routes';
 
 /** The way from a language's symbols to its drills. */
 export function DrillLinks({ language }: { language: LanguageCode }): ReactElement {

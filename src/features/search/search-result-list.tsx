@@ -2,10 +2,10 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useSpeech } from '@/features/playback';
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { SymbolEntry } from '@/features/symbols';
 import { ExampleEntry } from '@/features/symbols/example-entry';
 import { LANGUAGE_CODES, LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
-import { announce, EmptyState, Entry, Section, Text } from '@/ui';
+import { announce, EmptyState, Section, Text } from '@/ui';
 
 import { search, type SearchResults } from './search';
 
@@ -62,12 +62,10 @@ export function SearchResultList({ query, language, onLanguage }: SearchResultLi
       {symbols.length > 0 && (
         <Section title="Symbols">
           {symbols.map((symbol) => (
-            <Entry
+            <SymbolEntry
               key={symbol.id}
+              symbol={symbol}
               testID={`found-${symbol.id}`}
-              label={symbol.name}
-              onPress={() => openSymbol(symbol.id)}
-              leading={<SymbolGlyph symbol={symbol} />}
               title={<Text>{symbol.name}</Text>}
               detail={symbol.spellings.join(', ')}
               chevron

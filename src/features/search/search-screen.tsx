@@ -1,13 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 
-import { isLanguageCode, LANGUAGES } from '@/catalogue';
-import { Screen, SearchField, Segments } from '@/ui';
+import { isLanguageCode } from '@/catalogue';
+import type { LanguageCode } from '@/scoring';
+import { LanguageSegments, Screen, SearchField } from '@/ui';
 
 import { IpaKeys } from './ipa-keys';
 import { SearchResultList } from './search-result-list';
 
-const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
+const switchTo = (language: LanguageCode): void => router.setParams({ language });
 
 export function SearchScreen(): ReactElement {
   const params = useLocalSearchParams();
@@ -17,18 +18,9 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen back head="Search">
       <SearchField label="Symbol, word, spelling or kana" value={typed} onChange={setTyped} autoFocus />
-      <Segments
-        label="Language"
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={(code) => router.setParams({ language: code })}
-      />
+      <LanguageSegments value={language} onChange={switchTo} />
       <IpaKeys language={language} onKey={(glyph) => setTyped(typed + glyph)} />
-      <SearchResultList
-        query={query}
-        language={language}
-        onLanguage={(code) => router.setParams({ language: code })}
-      />
+      <SearchResultList query={query} language={language} onLanguage={switchTo} />
     </Screen>
   );
 }

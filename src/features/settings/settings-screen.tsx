@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BackupSection } from '@/features/backup/backup-section';
+import { openCredits } from '@/features/routes';
 import { Screen, Section } from '@/ui';
 
 import { RecordingsSection } from './recordings-section';
@@ -18,11 +18,7 @@ export function SettingsScreen(): ReactElement {
       <BackupSection />
       <ResetSection />
       <Section title="About">
-        <SettingsEntry
-          title="Credits"
-          detail="Voices, dictionaries and type"
-          onPress={() => router.push('/credits')}
-        />
+        <SettingsEntry title="Credits" detail="Voices, dictionaries and type" onPress={openCredits} />
         <SettingsRemark>
           Your voice is scored on this device, and nothing leaves it unless you export it. There is no
           account, advertising or tracking.

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ExampleWord } from '@/catalogue';
+import { type ExampleWord, spokenWord } from '@/catalogue';
 import { usePlaying } from '@/device';
 import type { Speech } from '@/features/playback';
+import { openPractice } from '@/features/routes';
 import { NativeSpeakerIcon } from '@/features/voices';
-import { Entry, Icon, IconButton, Row, space, Text, Touchable, Transcription } from '@/ui';
+import { Entry, Icon, IconButton, space, Text, Touchable } from '@/ui';
 
-import { openPractice } from './routes';
 import { glossOf } from './word-gloss';
+import { WordLine } from './word-line';
 
 export function ExampleEntry({ example, speech }: { example: ExampleWord; speech: Speech }): ReactElement {
   const { word, focus } = example;
   const playing = usePlaying() === word.id;
   const play = (): void => void speech.playWord(word);
   const practise = (): void => openPractice(example.id);
-  const spoken = [word.text, word.meaning].filter(Boolean).join(', ');
+  const spoken = spokenWord(word);
   return (
     <Entry
       testID={`example-${example.id}`}
@@ -23,14 +24,7 @@ export function ExampleEntry({ example, speech }: { example: ExampleWord; speech
       label={speech.available ? `Play ${spoken}` : spoken}
       onPress={play}
       onLongPress={practise}
-      title={
-        <Row align="baseline" wrap style={styles.headword}>
-          <Text variant="entry" language={word.languageCode}>
-            {word.text}
-          </Text>
-          <Transcription phones={word.phones} highlight={focus} variant="entry" />
-        </Row>
-      }
+      title={<WordLine word={word} focus={focus} />}
       detail={glossOf(word)}
       trailing={speech.available && <Icon name="speaker" tone={playing ? 'rubric' : 'faded'} />}
       actions={
@@ -50,6 +44,5 @@ export function ExampleEntry({ example, speech }: { example: ExampleWord; speech
 }
 
 const styles = StyleSheet.create({
-  headword: { columnGap: space(2.5) },
   practise: { alignSelf: 'stretch', alignItems: 'center', marginLeft: space(3), paddingHorizontal: space(1) },
 });

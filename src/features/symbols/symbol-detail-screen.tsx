@@ -7,6 +7,7 @@ import { AcrossLanguages } from '@/features/across';
 import { MouthPlate } from '@/features/mouth';
 import { SymbolContrasts } from '@/features/pairs/symbol-contrasts';
 import { MissingVoiceNotice, useSpeech } from '@/features/playback';
+import { openPractice } from '@/features/routes';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { storage, useIsFavourite } from '@/storage';
@@ -14,7 +15,6 @@ import { Button, goBack, IconButton, Row, Screen, Section, space, Text } from '@
 
 import { ExampleEntry } from './example-entry';
 import { GROUP_NAMES } from './groups';
-import { openPractice } from './routes';
 import { SymbolHeading } from './symbol-heading';
 import { type Review, useReview } from './use-review';
 

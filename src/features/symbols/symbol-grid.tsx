@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PhoneticSymbol } from '@/catalogue';
-import { useIsFavourite, useSymbolStats } from '@/storage';
+import { openSymbol } from '@/features/routes';
+import { clamp } from '@/scoring/numbers';
+import { useIsFavourite } from '@/storage';
 import {
   type Colours,
   COLUMN_WIDTH,
@@ -17,7 +19,7 @@ import {
   useStyles,
 } from '@/ui';
 
-import { openSymbol } from './routes';
+import { describeBest, useBestScore } from './standing';
 import { SymbolGlyph } from './symbol-glyph';
 
 const MIN_TILE_WIDTH = 80;
@@ -28,7 +30,7 @@ export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactEle
   const styles = useStyles(makeStyles);
   const width = Math.min(COLUMN_WIDTH, useWindowDimensions().width - 2 * PAGE_MARGIN);
   const fitting = Math.floor(width / (MIN_TILE_WIDTH * Math.max(1, useFontScale())));
-  const columns = Math.min(MAX_COLUMNS, Math.max(2, fitting));
+  const columns = clamp(fitting, 2, MAX_COLUMNS);
   const rows = Array.from({ length: Math.ceil(symbols.length / columns) }, (_, row) =>
     symbols.slice(row * columns, (row + 1) * columns),
   );
@@ -57,14 +59,14 @@ export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactEle
 
 function SymbolTile({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
   const styles = useStyles(makeStyles);
-  const best = useSymbolStats(symbol.id)?.bestScore ?? null;
+  const best = useBestScore(symbol.id);
   const favourite = useIsFavourite(symbol.id);
   const key = symbol.kana?.slice(0, KANA_SHOWN).join(' ') ?? symbol.examples[0].word.text;
-  const standing = best === null ? 'not practised' : `best score ${best}`;
+
   return (
     <Touchable
       testID={`symbol-${symbol.id}`}
-      label={`${symbol.name}, ${standing}${favourite ? ', favourite' : ''}`}
+      label={`${symbol.name}, ${describeBest(best)}${favourite ? ', favourite' : ''}`}
       onPress={() => openSymbol(symbol.id)}
       style={styles.tile}
     >

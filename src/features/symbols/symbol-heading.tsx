@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { PhoneticSymbol } from '@/catalogue';
 import type { Speech } from '@/features/playback';
 import { useSymbolStats } from '@/storage';
-import { Button, Ipa, Row, ScoreBadge, space, Stack, Text } from '@/ui';
+import { Button, counted, Ipa, Row, ScoreBadge, space, Stack, Text } from '@/ui';
 
 import { SymbolGlyph } from './symbol-glyph';
 
@@ -38,8 +38,7 @@ export function SymbolHeading({ symbol, speech }: { symbol: PhoneticSymbol; spee
       )}
       {stats && (
         <Fact term="your best">
-          <ScoreBadge score={stats.bestScore} /> in {stats.attempts}{' '}
-          {stats.attempts === 1 ? 'attempt' : 'attempts'}
+          <ScoreBadge score={stats.bestScore} /> in {counted(stats.attempts, 'attempt')}
         </Fact>
       )}
     </Stack>

@@ -1,10 +1,11 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { isLanguageCode, languageOf, SYMBOL_GROUPS, type SymbolGroup } from '@/catalogue';
 import { CourseEntry } from '@/features/course';
-import { DrillLinks } from '@/features/round/drill-links';
+import { DrillLinks } from '@/features/round';
+import { openSearch } from '@/features/routes';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import type { LanguageCode } from '@/scoring';
 import { storage } from '@/storage';
@@ -27,7 +28,7 @@ function SymbolList({ language }: { language: LanguageCode }): ReactElement {
   // With large text, two more buttons at the foot would leave little room for the symbols.
   const largeText = useFontScale() > LARGE_TEXT;
   const drills = <DrillLinks language={language} />;
-  const search = (): void => router.push({ pathname: '/search', params: { language } });
+  const search = (): void => openSearch(language);
   return (
     <Screen
       back

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+
+import { mean } from '@/scoring/numbers';
 import { countSchema, scoreSchema } from '../schema';
 import { bestOf, type Ledger, type Mark, readMark, RIGHT_ANSWER, TOPICS, type Topic } from './ledger';
 
@@ -41,9 +43,6 @@ export type SymbolStats = z.infer<typeof symbolSchema>;
 export type PhoneStats = z.infer<typeof phoneSchema>;
 export type Tally = z.infer<typeof tallySchema>;
 export type SoundCheckStats = z.infer<typeof checkSchema>;
-
-export const mean = (values: readonly number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
 
 const scoresOf = (marks: readonly Mark[]): number[] => marks.map((mark) => mark.score);
 const instantOf = (mark: Mark): string => mark.position.split('/')[0];

@@ -1,8 +1,9 @@
+import { clamp, mean } from '@/scoring/numbers';
+
 import type { Day } from '../local-day';
 import type { DrillKind } from '../schema';
 import {
   CONFUSION_WINDOW,
-  mean,
   type PhoneStats,
   type SoundCheckStats,
   type SymbolStats,
@@ -17,7 +18,7 @@ export interface LanguageSummary {
 }
 
 /** How often a mistake was made, of the times that its phone was asked. */
-export interface ConfusionRate {
+interface ConfusionRate {
   count: number;
   opportunities: number;
 }
@@ -58,7 +59,7 @@ export const summarise = ({ attempts, symbolsPractised, bestScoreSum }: Totals):
 });
 
 function confusionsOf(phones: Record<string, PhoneStats>): Confusion[] {
-  const opportunities = (count: number): number => Math.max(0, Math.min(count, CONFUSION_WINDOW));
+  const opportunities = (count: number): number => clamp(count, 0, CONFUSION_WINDOW);
   return Object.entries(phones)
     .flatMap(([asked, phone]) =>
       phone.heard.map(([heard, recent, earlier]) => ({

@@ -1,11 +1,11 @@
 import { randomInt, randomLcg } from 'd3-random';
 import { catalogueOf } from '@/catalogue';
 import { INVENTORY, type LanguageCode } from '@/scoring';
+import { DAY_MS } from '../local-day';
 import { practiceAttempt } from '../new-attempts';
 import type { ScoredAttempt } from '../schema';
 import { takeOf } from './samples';
 
-const DAY_MS = 86_400_000;
 const MISTAKE_BELOW = 60;
 
 export interface HistoryShape {

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { catalogueOf, LANGUAGES } from '@/catalogue';
+import { catalogueOf } from '@/catalogue';
+import { goOnToToday } from '@/features/routes';
 import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
-import { Button, Row, Screen, Segments, space, Stack, Text, Transcription } from '@/ui';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
+import { Button, LanguageSegments, Row, Screen, space, Stack, Text, Transcription } from '@/ui';
 
 const STEPS = [
   ['Listen', 'Each word is said for you first.'],
@@ -31,12 +30,7 @@ export function CheckIntro({ language, onBegin }: CheckIntroProps): ReactElement
       title="Sound check"
       footer={<Button label={`Begin in ${LANGUAGE_NAMES[language]}`} icon="microphone" onPress={onBegin} />}
     >
-      <Segments
-        label="Language"
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={(code) => router.setParams({ code })}
-      />
+      <LanguageSegments value={language} onChange={(code) => router.setParams({ code })} />
       <Row gap={4} justify="space-evenly" wrap style={styles.specimen}>
         {words.slice(0, 3).map((word) => (
           <Stack key={word.id} align="center">
@@ -64,7 +58,7 @@ export function CheckIntro({ language, onBegin }: CheckIntroProps): ReactElement
         kind="outline"
         style={styles.skip}
         label="Skip to today’s practice"
-        onPress={() => router.replace(`/today/${language}`)}
+        onPress={() => goOnToToday(language)}
       />
     </Screen>
   );

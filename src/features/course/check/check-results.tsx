@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spokenTip } from '@/catalogue';
 import { describeConfusion } from '@/features/confusions';
-import { spokenTip } from '@/features/result/result-wording';
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { goOnToToday } from '@/features/routes';
+import { SymbolEntry, SymbolGlyph } from '@/features/symbols';
 import { LANGUAGE_NAMES } from '@/scoring';
-import { announce, Button, Entry, goBack, Ipa, Screen, Section, space, Stack, Text } from '@/ui';
+import { announce, Button, goBack, Ipa, Screen, Section, space, Stack, Text } from '@/ui';
 
 import type { Check } from '../plan/record';
 import { isFinished } from '../plan/session';
@@ -50,7 +50,7 @@ export function CheckResults({ course, check, onRetake }: CheckResultsProps): Re
         session?.day === course.today && isFinished(session) ? (
           <Button label="Done" onPress={goBack} />
         ) : (
-          <Button label="Begin today’s practice" onPress={() => router.replace(`/today/${language}`)} />
+          <Button label="Begin today’s practice" onPress={() => goOnToToday(language)} />
         )
       }
     >
@@ -84,12 +84,11 @@ function WeakSound({ finding: { symbol, mistake, misses, times } }: { finding: F
   const what = `${mistake ? describeConfusion(mistake.heard) : 'missed'} ${often}`;
   const advice = adviceFor(symbol, mistake);
   return (
-    <Entry
+    <SymbolEntry
+      symbol={symbol}
       testID={`found-${symbol.id}`}
       label={spokenTip(`${symbol.name}: ${what}. ${advice}`, symbol.languageCode)}
-      onPress={() => openSymbol(symbol.id)}
       leading={<SymbolGlyph symbol={symbol} variant="tile" tone="rubric" />}
-      title={<Text variant="strong">{symbol.name}</Text>}
       detail={
         <Stack gap={1}>
           <Text variant="small" tone="faded">

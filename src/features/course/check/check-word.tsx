@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { catalogueOf } from '@/catalogue';
 import { PracticePanel } from '@/features/practice';
-import type { Outcome } from '@/features/result';
+import { isOtherWord, type Outcome } from '@/features/result';
 import type { LanguageCode } from '@/scoring';
 import { Button, Notice, StepMarks, Text } from '@/ui';
 
@@ -29,7 +29,7 @@ export function CheckWord({ language, answers, onAnswer }: CheckWordProps): Reac
   const skip = (): void => onAnswer(skipOf(word));
   const judge = ({ assessment }: Outcome): void => {
     // What sounds like another word earns one more try. Twice running, it is how the learner says this one.
-    const misheard = assessment.faults.some(({ kind }) => kind === 'other-word');
+    const misheard = isOtherWord(assessment);
     if (misheard && misheardId !== word.id) setMisheardId(word.id);
     else onAnswer(answerOf(word, assessment));
   };

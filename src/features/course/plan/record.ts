@@ -1,4 +1,4 @@
-import { fromThrowable } from 'neverthrow';
+import { Result } from 'neverthrow';
 import { z } from 'zod';
 
 import { exampleById, symbolById } from '@/catalogue';
@@ -55,5 +55,5 @@ const EMPTY_RECORD: CourseRecord = { answers: [], check: null, session: null };
 
 /** What cannot be read is planned afresh: the record holds a place, and the practice itself is kept apart. */
 export function readCourseRecord(json = '{}'): CourseRecord {
-  return recordSchema.catch(EMPTY_RECORD).parse(fromThrowable(JSON.parse)(json).unwrapOr(null));
+  return recordSchema.catch(EMPTY_RECORD).parse(Result.fromThrowable(JSON.parse)(json).unwrapOr(null));
 }

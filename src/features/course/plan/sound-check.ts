@@ -2,7 +2,7 @@ import { group } from 'd3-array';
 
 import { catalogueOf, type PhoneticSymbol, symbolById, type Word } from '@/catalogue';
 import type { Assessment, LanguageCode } from '@/scoring';
-import { mean } from '@/storage/statistics/digests';
+import { mean } from '@/scoring/numbers';
 
 import { mostlyMissed, PHONE_MISSED_BELOW, symbolJudgedBy } from './evidence';
 import type { Answer, CourseRecord, Mistake, Verdict } from './record';

@@ -1,8 +1,8 @@
 import { catalogueOf, type PhoneticSymbol } from '@/catalogue';
 import { type LanguageCode, PASS_SCORE } from '@/scoring';
+import { mean } from '@/scoring/numbers';
 import type { LanguageStats, SymbolStats } from '@/storage';
 import { addDays, type Day } from '@/storage/local-day';
-import { mean } from '@/storage/statistics/digests';
 
 import { mostlyMissed, PHONE_MISSED_BELOW, symbolJudgedBy } from './evidence';
 import type { Check } from './record';

@@ -1,12 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PhoneticSymbol } from '@/catalogue';
+import { type PhoneticSymbol, spokenTip } from '@/catalogue';
 import { describeConfusion } from '@/features/confusions';
 import { MouthCorrection, MouthPlate } from '@/features/mouth';
 import { correctionFor } from '@/features/mouth/correction';
 import { MissingVoiceNotice, useSpeech } from '@/features/playback';
-import { spokenTip } from '@/features/result/result-wording';
 import { SymbolHeading } from '@/features/symbols/symbol-heading';
 import type { LanguageStats } from '@/storage';
 import { announce, Button, Screen, Section, space, Text } from '@/ui';

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { openSymbol, SymbolGlyph } from '@/features/symbols';
+import { SymbolEntry } from '@/features/symbols';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { addDays, daysBetween } from '@/storage';
-import { announce, Button, Entry, goBack, Rule, ScoreBadge, Screen, Section, space, Text } from '@/ui';
+import { announce, Button, goBack, Rule, ScoreBadge, Screen, Section, space, Text } from '@/ui';
 
 import type { Session } from '../plan/record';
 import { planSession } from '../plan/session';
@@ -68,12 +68,10 @@ function SoundResult({
     ? `${gain > 0 ? `up ${gain} on last time, ` : ''}${describeRest(daysBetween(course.today, dueDay!))}`
     : 'skipped';
   return (
-    <Entry
+    <SymbolEntry
+      symbol={symbol}
       testID={`result-${symbol.id}`}
       label={[symbol.name, said && `average score ${latest.average}`, remark].filter(Boolean).join(', ')}
-      onPress={() => openSymbol(symbol.id)}
-      leading={<SymbolGlyph symbol={symbol} />}
-      title={<Text variant="strong">{symbol.name}</Text>}
       detail={remark}
       trailing={<ScoreBadge score={said ? latest.average : null} variant="figure" />}
     />

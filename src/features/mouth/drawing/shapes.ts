@@ -13,7 +13,7 @@ export interface Shape {
   dash?: string;
 }
 
-export interface Label {
+interface Label {
   text: string;
   at: Point;
   anchor: 'start' | 'middle' | 'end';

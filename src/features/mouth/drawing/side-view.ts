@@ -1,3 +1,5 @@
+import { clamp } from '@/scoring/numbers';
+
 import { constrictionPoint, streamsOf } from '../model/airflow';
 import { GLOTTIS, HARD_PALATE, THROAT_WALL, velumOutline, withJaw } from '../model/anatomy';
 import { distance, moved, type Point, points } from '../model/geometry';
@@ -190,7 +192,7 @@ export function drawSideView(pose: Pose, { ghost, placeName }: SideViewOptions =
   };
   const place = pose.constriction === 'glottis' ? undefined : constrictionPoint(pose);
   if (place && placeName) {
-    const label: Point = [Math.min(Math.max(place[0], 150), 200), 28];
+    const label: Point = [clamp(place[0], 150, 200), 28];
     const leaderStart = moved(label, [0, 7]);
     const leaderEnd = moved(
       place,

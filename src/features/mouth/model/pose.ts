@@ -14,7 +14,7 @@ import {
 export type Segment = VowelFeatures | ConsonantFeatures;
 
 /** Each from 0 to 1. */
-export interface Lips {
+interface Lips {
   /** Drawn together from where the jaw leaves them; 1 is shut. */
   closure: number;
   rounding: number;

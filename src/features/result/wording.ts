@@ -1,5 +1,5 @@
-import { nearestSymbolForPhone } from '@/catalogue';
-import { type LanguageCode, PASS_SCORE, PRAISE_SCORE } from '@/scoring';
+import { nameOfPhone, spokenTip } from '@/catalogue';
+import { PASS_SCORE, PRAISE_SCORE } from '@/scoring';
 
 import type { Outcome } from './outcome';
 import { markPhone } from './phone-marks';
@@ -15,9 +15,6 @@ export function describeChange(total: number, previousTotal: number | null): str
   return `${total > previousTotal ? 'Up' : 'Down'} ${Math.abs(total - previousTotal)} since your last try`;
 }
 
-export const nameOfPhone = (ipa: string, language: LanguageCode): string =>
-  nearestSymbolForPhone(ipa, language)?.name ?? ipa;
-
 /** A phone's mark in words, since screen readers cannot read IPA. */
 export function describePhone({ assessment, word }: Outcome, index: number): string {
   const { ipa, score, heard } = assessment.phones[index];
@@ -25,14 +22,6 @@ export function describePhone({ assessment, word }: Outcome, index: number): str
   const name = (phone: string): string => nameOfPhone(phone, word.languageCode);
   const remark = named ? `${heard ? 'sounded closer to' : 'with an added'} ${name(named)}` : note;
   return [`${name(ipa)}: ${verdict}`, score, remark].filter((part) => part !== undefined).join(', ');
-}
-
-/** A tip as a screen reader should say it: each /phone/ by its name. */
-export function spokenTip(text: string, language: LanguageCode): string {
-  return text.replace(
-    /\/([^/\s]+)\//g,
-    (written, ipa: string) => nearestSymbolForPhone(ipa, language)?.name ?? written,
-  );
 }
 
 export function announcementOf({ assessment, tips, word }: Omit<Outcome, 'samples'>): string {

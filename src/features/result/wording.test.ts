@@ -5,7 +5,7 @@ import type { Fault, PhoneScore } from '@/scoring';
 
 import type { Outcome } from './outcome';
 import { firstSubstitution, markPhone } from './phone-marks';
-import { announcementOf, describeChange, describePhone } from './result-wording';
+import { announcementOf, describeChange, describePhone } from './wording';
 
 /** "ship", with its vowel as given and its consonants right. */
 function ship(vowel: Partial<PhoneScore>, faults: Fault[] = []): Outcome {
