@@ -52,7 +52,7 @@ export function useRecorder({ language, onTake }: RecorderOptions): RecorderCont
 
       const current = new Recorder({
         microphone,
-        createAnalyser: () => loadScorer().map((model) => new TakeAnalyser(model, language)),
+        createAnalyser: async () => loadScorer().map((model) => new TakeAnalyser(model, language)),
         onLevel: (value) => level.set(withTiming(value, { duration: LEVEL_EASING_MS })),
         onState: setState,
         onTake: (take) => latestOnTake.current(take, references),
