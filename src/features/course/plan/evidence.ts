@@ -1,8 +1,8 @@
 import { type PhoneticSymbol, symbolsForPhone } from '@/catalogue';
 import type { LanguageCode } from '@/scoring';
 
-/** A phone that scores under this was missed: the scorer holds a mistake about twice as likely as none. */
-export const PHONE_MISSED_BELOW = 65;
+/** A phone that scores under this was missed. It lies above the pass mark, since the scorer spares unpractised phones. */
+export const PHONE_MISSED_BELOW = 80;
 
 /** More than half, so that one slip makes no sound weak and one lucky take hides none. */
 export const mostlyMissed = (missed: readonly boolean[]): boolean =>
