@@ -4,7 +4,7 @@ import { symbolById } from '@/catalogue';
 import { clipOf, expect, type Microphone, silence, test } from './support';
 import { axeFindings } from './support/axe';
 import { overflowing, setTextScale } from './support/layout';
-import { attemptOf, startWith } from './support/stored-data';
+import { attemptOf, startWith, storedRows } from './support/stored-data';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FIRST_MORNING = new Date('2027-03-10T09:00:00');
@@ -44,7 +44,7 @@ async function sayFrenchWord(page: Page, microphone: Microphone, mistakes: Recor
 
 /** Goes through today's session, saying the words that teach y and skipping the rest. */
 async function practiseY(page: Page, microphone: Microphone, mistakes: Record<string, string>) {
-  const practisingY = page.getByRole('group', { name: `Practising ${symbolById('fr.y')!.name}` });
+  const practisingY = page.getByRole('button', { name: `Practising ${symbolById('fr.y')!.name}` });
   await button(page, 'Begin today’s practice').click();
   await expect(page.getByText('Yours sounded closer to /u/.')).toBeVisible();
   while (await progress(page).isVisible()) {
@@ -75,6 +75,8 @@ test('a sound that is always wrong is found, offered the next day and, once righ
   await expect(progress(page)).toBeVisible();
   while (await progress(page).isVisible()) await advance(page, () => sayFrenchWord(page, microphone, WITH_U));
   await expect(page.getByTestId('found-fr.y')).toContainText('sounded closer to /u/');
+  // The findings show a moment before they are written, and the next day starts with a page load.
+  await expect.poll(async () => (await storedRows(page))['course/fr']).toContain('finishedAt');
 
   await test.step('the next day it comes first, and is still wrong', async () => {
     await openOnDay(page, 1);
