@@ -5,10 +5,28 @@ const typescript = require('typescript-eslint');
 // Each layer may import only from those after it.
 const LAYERS = ['app', 'features', 'ui', 'storage', 'device', 'catalogue', 'scoring'];
 
-const layering = LAYERS.slice(1).map((layer, index) => ({
+const layering = LAYERS.map((layer, index) => ({
   target: `./src/${layer}`,
-  from: [...LAYERS.slice(0, index + 1).map((above) => `./src/${above}`), './tools'],
+  from: [...LAYERS.slice(0, index).map((above) => `./src/${above}`), './tools', './test', './e2e'],
 }));
+
+const TEST_CODE = ['**/*.test.{ts,tsx}', 'src/**/testing/**'];
+
+const forbid = (...patterns) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ regex: '/testing/', message: 'The app holds no test code.' }, ...patterns] },
+  ],
+});
+
+const PLATFORM_CODE = [
+  { regex: '^react-native$', importNames: ['Platform'], message: 'Only src/device differs by platform.' },
+  {
+    regex:
+      '^(react-native-audio-api|expo-(speech|sqlite|file-system|haptics|sharing|document-picker|asset)|idb)$',
+    message: 'Reach the device through src/device.',
+  },
+];
 
 module.exports = defineConfig([
   { ignores: ['dist', 'build', '.expo', '.venv', 'ios', 'android', 'test-results', 'playwright-report'] },
@@ -31,10 +49,27 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/scoring/**/*.ts'],
-    ignores: ['**/*.test.ts'],
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_CODE,
+    rules: { 'import/no-nodejs-modules': 'error', ...forbid() },
+  },
+  {
+    files: ['src/{app,features,ui,storage}/**/*.{ts,tsx}'],
+    ignores: TEST_CODE,
+    rules: forbid(...PLATFORM_CODE),
+  },
+  {
+    files: ['src/{catalogue,scoring}/**/*.ts'],
+    ignores: TEST_CODE,
+    rules: forbid({ regex: '^@?(react|expo)', message: 'The command line runs this code too.' }),
+  },
+  {
+    files: ['**/*.test.{ts,tsx}', '{e2e,test}/**/*.ts'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'node:*'] }],
+      '@typescript-eslint/no-explicit-any': 'off',
+      'import/no-named-as-default-member': 'off',
+      // Playwright reads the fixtures that a function needs from its pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
 ]);

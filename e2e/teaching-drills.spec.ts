@@ -1,12 +1,13 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { contrastById, findWord, type Word } from '@/catalogue';
 import { keypadOf, keysFor } from '@/features/quiz/keys';
 import { quizWords } from '@/features/quiz/questions';
 import { formatTranscription, LANGUAGE_CODES, type LanguageCode } from '@/scoring';
 import { clipOf, expect, silence, test } from './support';
+import { axeFindings } from './support/axe';
 import { overflowing, setTextScale } from './support/layout';
 import type { App } from './support/app';
+import { played, watchPlayback } from './support/playback';
 import type { Speech } from './support/speech';
 
 const prompt = (page: Page) => page.getByTestId('prompt');
@@ -33,16 +34,16 @@ async function listen(page: Page, speech: Speech, contrastId: string, question: 
   // Each question is the word once, then both words.
   await expect.poll(async () => (await speech.spoken())[3 * question]?.finished).toBe(true);
   const before = await speech.spoken();
-  const played = before.at(-1)!;
-  const [heard, other] = pair[0].speechText === played.text ? pair : [pair[1], pair[0]];
+  const utterance = before.at(-1)!;
+  const [heard, other] = pair[0].speechText === utterance.text ? pair : [pair[1], pair[0]];
 
   await choice(page, rightly ? heard : other).click();
   await expect(prompt(page)).toHaveText(new RegExp(`^${rightly ? 'Yes' : 'No'}, it was .?${heard.text}`));
-  const { voice, rate, pitch } = played;
+  const { voice, rate, pitch } = utterance;
   await expect
     .poll(async () => (await speech.spoken()).slice(before.length))
     .toMatchObject([heard, other].map(({ speechText }) => ({ text: speechText, voice, rate, pitch })));
-  return played;
+  return utterance;
 }
 
 /** Skips words until the speaking drill asks for this one. */
@@ -69,8 +70,7 @@ async function wordToWrite(page: Page, language: LanguageCode) {
 }
 
 async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  expect(await axeFindings(page)).toEqual([]);
   expect(await overflowing(page)).toEqual([]);
 }
 
@@ -93,14 +93,14 @@ test.describe('minimal pairs', () => {
   }) => {
     await page.goto('/drill/fr.y-u');
     await app.button(/^Listen/).click();
-    const played = [];
+    const utterances = [];
     for (let question = 0; question < 10; question++) {
-      played.push(await listen(page, speech, 'fr.y-u', question, question >= 2));
+      utterances.push(await listen(page, speech, 'fr.y-u', question, question >= 2));
       await app.button(question < 9 ? 'Next' : 'Finish').click();
     }
-    expect(new Set(played.map(({ voice }) => voice)).size).toBe(2);
-    expect(new Set(played.map(({ rate }) => rate)).size).toBe(10);
-    expect(new Set(played.map(({ pitch }) => pitch)).size).toBe(10);
+    expect(new Set(utterances.map(({ voice }) => voice)).size).toBe(2);
+    expect(new Set(utterances.map(({ rate }) => rate)).size).toBe(10);
+    expect(new Set(utterances.map(({ pitch }) => pitch)).size).toBe(10);
     await expect(score(page)).toHaveText('8/10');
     await expect(choices(page), 'the two missed pairs').toHaveCount(4);
     await expectAccessible(page);
@@ -115,15 +115,8 @@ test.describe('minimal pairs', () => {
   });
 
   test('an accent pair is hummed, and never given to the speech engine', async ({ page, app, speech }) => {
-    await page.addInitScript(() => {
-      const { start } = AudioBufferSourceNode.prototype;
-      AudioBufferSourceNode.prototype.start = function (...when) {
-        document.body.dataset.clips = String(Number(document.body.dataset.clips ?? 0) + 1);
-        start.apply(this, when);
-      };
-    });
-    const expectClips = (count: number) =>
-      expect(page.locator('body')).toHaveAttribute('data-clips', String(count));
+    await watchPlayback({ page });
+    const expectClips = (count: number) => expect.poll(() => played(page)).toHaveLength(count);
     await page.goto('/drill/ja.head-tail');
     await choices(page).first().click();
     await expectClips(1);

@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { clipOf, expect, test } from './support';
+import { axeFindings } from './support/axe';
 import { attemptOf, startWith } from './support/stored-data';
 
 const sideView = (page: Page | Locator) => page.getByRole('img', { name: /^Side view of the mouth/ });
@@ -113,8 +113,7 @@ test.describe('charts', () => {
           .map((cell) => cell.textContent),
       );
       expect(misfits).toEqual([]);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+      expect(await axeFindings(page)).toEqual([]);
     });
   }
 });

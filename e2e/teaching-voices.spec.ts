@@ -1,13 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { contrastById } from '@/catalogue';
 import { CLIPS_FOLDER } from '../tools/e2e/clips';
 import { listingOf, runVoices } from '../tools/voices/testing';
 import { serveWebApp } from '../tools/web/server';
 import { clipOf, expect, test } from './support';
+import { axeFindings } from './support/axe';
 import { overflowing } from './support/layout';
 import { played, watchPlayback } from './support/playback';
 
@@ -41,7 +41,6 @@ async function prepareVoices(folder: string) {
 const testOfBuild = (prepare?: (folder: string) => Promise<void>) =>
   test.extend({
     server: [
-      // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures needed from this pattern
       async ({}, provide) => {
         // Metro bundles only what lies inside the project.
         mkdirSync('build', { recursive: true });
@@ -123,11 +122,7 @@ withVoices('only words with a recording to copy offer it', async ({ page }) => {
   await page.getByRole('button', { name: 'Native speaker: ship' }).click();
   await expect.poll(() => played(page)).toHaveLength(1);
   expect(await nativeSpeaker(page).count()).toBeLessThan(await page.getByTestId(/^example-/).count());
-  expect(
-    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) =>
-      /serious|critical/.test(impact ?? ''),
-    ),
-  ).toEqual([]);
+  expect(await axeFindings(page)).toEqual([]);
 
   // One is GPL, and the other has a wrong accent.
   for (const id of ['fr.y.rue', 'ja.k.kasa']) {

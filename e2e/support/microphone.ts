@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { SAMPLE_RATE_HZ } from '@/scoring';
 import { encodeRecording } from '@/storage/wav';
 import { readClip } from '../../tools/corpus/corpus';
 
@@ -9,7 +10,6 @@ declare global {
   }
 }
 
-const RATE_HZ = 16_000;
 /** Room for the recorder to start and to give its cue. */
 const LEAD_IN_MS = 600;
 const LEAD_OUT_MS = 250;
@@ -20,7 +20,7 @@ export type Recording = string | Float32Array;
 /** A very quiet room. Real microphones never give exact zeros. */
 export function silence(durationMs: number): Float32Array {
   let seed = 1;
-  return Float32Array.from({ length: (durationMs * RATE_HZ) / 1000 }, () => {
+  return Float32Array.from({ length: (durationMs * SAMPLE_RATE_HZ) / 1000 }, () => {
     seed = (seed * 48_271) % 2_147_483_647;
     return (seed / 2_147_483_647 - 0.5) * 6e-4;
   });
@@ -55,9 +55,9 @@ export class Microphone {
   /** Sets what the microphone hears in the next take, and returns how long that lasts, in ms. */
   async load(recording: Recording, leadInMs = LEAD_IN_MS): Promise<number> {
     const samples = typeof recording === 'string' ? await readClip(recording) : recording;
-    const durationMs = leadInMs + Math.ceil((1000 * samples.length) / RATE_HZ) + LEAD_OUT_MS;
+    const durationMs = leadInMs + Math.ceil((1000 * samples.length) / SAMPLE_RATE_HZ) + LEAD_OUT_MS;
     const track = silence(durationMs + 6000);
-    const start = (leadInMs * RATE_HZ) / 1000;
+    const start = (leadInMs * SAMPLE_RATE_HZ) / 1000;
     samples.forEach((sample, index) => (track[start + index] += sample));
     writeFileSync(this.file, encodeRecording(track));
     return durationMs;

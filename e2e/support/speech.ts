@@ -20,7 +20,7 @@ export interface Spoken {
 
 declare global {
   interface Window {
-    speechStandIn: { spoken: Spoken[]; durationMs: number; install(voices: StandInVoice[]): void };
+    speechStandIn: { spoken: Spoken[]; durationMs: number };
   }
 }
 
@@ -42,10 +42,6 @@ export function installSpeechStandIn(voices: StandInVoice[]) {
   const standIn = (window.speechStandIn = {
     spoken: [] as Spoken[],
     durationMs: 200,
-    install(installed: StandInVoice[]) {
-      voices = installed;
-      speechSynthesis.dispatchEvent(new Event('voiceschanged'));
-    },
   });
   // The real utterance accepts only real voices.
   Object.assign(window, { SpeechSynthesisUtterance: class {} });
@@ -93,9 +89,5 @@ export class Speech {
   /** Makes utterances last until they are stopped. */
   async speakSlowly() {
     await this.page.evaluate(() => (window.speechStandIn.durationMs = 60_000));
-  }
-
-  async install(voices: StandInVoice[]) {
-    await this.page.evaluate((list) => window.speechStandIn.install(list), voices);
   }
 }

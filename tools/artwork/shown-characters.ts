@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const SOURCES = [
-  { folder: 'content', files: /^(en|fr|ja|de)[\\/].*\.yaml$/ },
+  { folder: 'content', files: /\.yaml$/ },
   { folder: 'src', files: /(?<!\.test)\.tsx?$/ },
 ];
 

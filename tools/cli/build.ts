@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PROJECT_ROOT } from '../web/expo';
+import { PROJECT_ROOT } from '../project-root';
 import { exportWebApp } from '../web/export';
 import { bundleCommand } from './bundle';
 

@@ -9,7 +9,7 @@ import { pathToFileURL } from 'node:url';
 import { Argument, program } from 'commander';
 
 import { name, version } from '../../package.json';
-import { PROJECT_ROOT } from '../web/expo';
+import { PROJECT_ROOT } from '../project-root';
 
 const SOURCES = ['tarball', 'git', 'git-global'] as const;
 type Source = (typeof SOURCES)[number];

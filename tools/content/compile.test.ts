@@ -142,7 +142,7 @@ describe('the Japanese word list', () => {
       (problems) => problems,
     );
 
-  it('holds EDICT’s common entries in the specified shape', () => {
+  it('holds EDICT’s common entries as spellings with their readings', () => {
     const entries = commonEntriesOf(EDICT);
     expect(entries).toHaveLength(4);
     expect(entries[0]).toEqual({ japanese: [{ word: '傘', reading: 'かさ' }] });

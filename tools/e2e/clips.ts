@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { PROJECT_ROOT } from '../web/expo';
+
+import { PROJECT_ROOT } from '../project-root';
 
 export const CLIPS_FOLDER = join(PROJECT_ROOT, 'e2e/clips');
 

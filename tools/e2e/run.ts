@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { join, resolve } from 'node:path';
 import { program } from 'commander';
-import { PROJECT_ROOT } from '../web/expo';
+import { PROJECT_ROOT } from '../project-root';
 import { DEFAULT_WEB_FOLDER, exportWebApp } from '../web/export';
 import { getChromium } from './browser';
 

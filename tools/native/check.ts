@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { program } from 'commander';
-import { PROJECT_ROOT, runExpo } from '../web/expo';
+import { PROJECT_ROOT } from '../project-root';
+import { runExpo } from '../web/expo';
 import { inspectPrivacy } from './privacy';
 
 /** In a copy, since prebuild rewrites package.json and would replace a developer's own native projects. */

@@ -1,5 +1,6 @@
 import { styleText } from 'node:util';
 
+import { markPhone } from '@/features/result/phone-marks';
 import { type Assessment, formatTranscription, type PhoneScore, type Tip } from '@/scoring';
 import { scoreTone } from '@/ui/score-tone';
 
@@ -7,7 +8,7 @@ import type { Task } from './task';
 
 const BAR_WIDTH = 20;
 const LABEL_WIDTH = 8;
-const MARKS = { good: '✓', close: '~', rubric: '✗' };
+const MARKS = { good: '✓', close: '~', off: '✗' };
 const COLOURS = { good: 'green', close: 'yellow', rubric: 'red' } as const;
 
 /** Combining marks take no column. */
@@ -50,8 +51,12 @@ export function formatReport(
       row('Length', length),
       pitch === null ? `  ${pad('Pitch')}  –  no voice to follow` : row('Pitch', pitch),
     ],
-    phones.map((phone) =>
-      row(`${MARKS[scoreTone(phone.score)]} ${phone.ipa}`, phone.score, remarksOn(phone).join('; ')),
+    phones.map((phone, index) =>
+      row(
+        `${MARKS[markPhone(assessment, index).verdict]} ${phone.ipa}`,
+        phone.score,
+        remarksOn(phone).join('; '),
+      ),
     ),
     tips.map(({ text }) => `• ${text}`),
   ]

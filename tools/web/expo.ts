@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 
-/** npm runs every script from the project's root. */
-export const PROJECT_ROOT = process.cwd();
+import { PROJECT_ROOT } from '../project-root';
 
 const EXPO_CLI = join(PROJECT_ROOT, 'node_modules/expo/bin/cli');
 

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PROJECT_ROOT, runExpo } from './expo';
+import { PROJECT_ROOT } from '../project-root';
+import { runExpo } from './expo';
 import { makeInstallable } from './offline';
 
 export const DEFAULT_WEB_FOLDER = join(PROJECT_ROOT, 'dist/web');

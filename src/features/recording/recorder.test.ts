@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { err, ok } from 'neverthrow';
 import { describe, expect, test } from 'vitest';
 import { emit, phone } from '../../../test/fakes/audio-api';
