@@ -10,6 +10,7 @@ const ROUTES = [
   '/progress',
   '/settings',
   '/credits',
+  '/guide',
   '/search?language=en',
   '/symbol/en.ih',
   '/symbol/ja.head-high',

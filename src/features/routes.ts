@@ -7,6 +7,7 @@ export const openLanguage = (code: LanguageCode): void => router.push(`/language
 export const openSearch = (code: LanguageCode): void => router.push(`/search?language=${code}`);
 export const openSymbol = (id: string): void => router.push(`/symbol/${id}`);
 export const openPractice = (exampleId: string): void => router.push(`/practice/${exampleId}`);
+export const openGuide = (): void => router.push('/guide');
 export const openCredits = (): void => router.push('/credits');
 
 /** Steps through the favourites, from this one. */

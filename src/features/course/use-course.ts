@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
@@ -42,10 +43,15 @@ export function useTodaysSession(course: Course): Session {
   return session;
 }
 
-/** True until the learner has finished a sound check, or has gone straight to the daily practice. */
+/** By then, practice has said as much about a learner as a sound check would. */
+const SEASONED_ATTEMPTS = 20;
+
+/** True until the learner has finished a sound check, gone straight to the daily practice, or practised a while. */
 export function isNewcomer({ learner, record }: Course): boolean {
   if (record.check || record.session) return false;
+  if (record.answers.length > 0) return true;
+  const attempts = sum(Object.values(learner.stats.symbols), (symbol) => symbol.attempts);
   // An imported history has a check's takes without its record.
   const takes = learner.stats.soundCheck?.takes ?? 0;
-  return record.answers.length > 0 || takes < catalogueOf(learner.language).soundCheck.length;
+  return attempts < SEASONED_ATTEMPTS && takes < catalogueOf(learner.language).soundCheck.length;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LANGUAGES } from '@/catalogue';
 import { TodayPanel } from '@/features/course';
-import { openSearch } from '@/features/routes';
+import { openGuide, openSearch } from '@/features/routes';
 import { useSettings } from '@/storage';
 import { IconButton, Screen, Section } from '@/ui';
 
@@ -12,7 +12,15 @@ export function LearnScreen(): ReactElement {
   const { lastLanguage } = useSettings();
   const search = (): void => openSearch(lastLanguage ?? 'en');
   return (
-    <Screen title="Learn" actions={<IconButton icon="search" label="Search" onPress={search} />}>
+    <Screen
+      title="Learn"
+      actions={
+        <>
+          <IconButton icon="info" label="Guide to symbols and scores" onPress={openGuide} />
+          <IconButton icon="search" label="Search" onPress={search} />
+        </>
+      }
+    >
       <TodayPanel />
       <Section title="Languages">
         {LANGUAGES.map((language) => (

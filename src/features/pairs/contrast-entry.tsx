@@ -7,6 +7,7 @@ import { openDrill } from '@/features/routes';
 import { useLanguageStats } from '@/storage';
 import { Entry, Icon, Ipa, LARGE_TEXT, Row, scoreTone, Stack, Text, useFontScale } from '@/ui';
 
+import type { Pair } from './difference';
 import { isProsodic, spokenTitle } from './wording';
 
 const DRILLS = [
@@ -14,8 +15,14 @@ const DRILLS = [
   { kind: 'speaking', icon: 'microphone' },
 ] as const;
 
+interface ContrastEntryProps {
+  contrast: Contrast;
+  /** The words to show, if not its first pair. */
+  pair?: Pair;
+}
+
 /** A contrast in a list, with how its latest answers went. */
-export function ContrastEntry({ contrast }: { contrast: Contrast }): ReactElement {
+export function ContrastEntry({ contrast, pair }: ContrastEntryProps): ReactElement {
   const { id, languageCode, title, pairs } = contrast;
   const tallies = useLanguageStats(languageCode)?.contrasts[id];
   const records = DRILLS.flatMap((drill) => {
@@ -24,7 +31,9 @@ export function ContrastEntry({ contrast }: { contrast: Contrast }): ReactElemen
   });
   const inWords = isProsodic(contrast);
   // Kana show a beginner the difference, but two words of an accent pair have the same ones.
-  const example = pairs[0].map(({ text, reading = text }) => (inWords ? text : reading)).join(' · ');
+  const example = (pair ?? pairs[0])
+    .map(({ text, reading = text }) => (inWords ? text : reading))
+    .join(' · ');
 
   const stacked = useFontScale() > LARGE_TEXT;
   const symbols = (

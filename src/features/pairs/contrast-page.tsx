@@ -34,18 +34,14 @@ export function ContrastPage({ contrast }: { contrast: Contrast }): ReactElement
       footer={
         <Row gap={2} wrap>
           <Button
-            icon="speaker"
-            label="Listen"
-            spoken="Listen: start the listening drill"
+            label="Listening drill"
             disabled={playable.length === 0}
             onPress={() => openDrill(id, 'listening')}
             style={styles.half}
           />
           <Button
             kind="outline"
-            icon="microphone"
-            label="Speak"
-            spoken="Speak: start the speaking drill"
+            label="Speaking drill"
             onPress={() => openDrill(id, 'speaking')}
             style={styles.half}
           />

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ExampleWord, type PhoneticSymbol, tipFor } from '@/catalogue';
-import { SymbolGlyph, useBestScore } from '@/features/symbols';
-import { Entry, ScoreBadge, Text } from '@/ui';
+import { SymbolEntry, SymbolGlyph, useBestScore } from '@/features/symbols';
+import { ScoreBadge, Text } from '@/ui';
 
-/** The symbol that a word practises, with its best score so far. */
+/** The symbol that a word practises, with its best score so far. It leads to how the sound is made. */
 export function PractisedSymbol({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
   const best = useBestScore(symbol.id);
   return (
-    <Entry
+    <SymbolEntry
+      symbol={symbol}
+      chevron
       label={`Practising ${symbol.name}${best === null ? '' : `, best score ${best}`}`}
       leading={<SymbolGlyph symbol={symbol} tone="rubric" />}
       title={<Text variant="small">{symbol.name}</Text>}

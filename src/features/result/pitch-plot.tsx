@@ -22,11 +22,15 @@ import {
 const HEIGHT = 120;
 const INSET = 14;
 const LABEL_HEIGHT = 28;
-const NATIVE_DASH = '5 4';
 
 /** The learner's pitch over a native speaker's, along the word's phones or morae. */
 export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves }): ReactElement {
   const colours = useTheme();
+  // As in the mouth diagram above it: the learner is dashed, and the target is solid rubric.
+  const pens = {
+    yours: { stroke: colours.ink, strokeWidth: 2.5, strokeDasharray: '6 3' },
+    native: { stroke: colours.rubric, strokeWidth: 2.5 },
+  };
   const [width, setWidth] = useState(0);
   const morae = word.languageCode === 'ja' ? accentPatternOf(word) : null;
   const ends = morae ? moraEnds(morae, word.phones, curves.phoneEnds) : curves.phoneEnds;
@@ -80,18 +84,9 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
             testID="native-pitch"
             d={pathOf(whereVoiced(curves.native, curves.phoneEnds, voiced))}
             fill="none"
-            stroke={colours.ink}
-            strokeWidth={1.5}
-            strokeDasharray={NATIVE_DASH}
+            {...pens.native}
           />
-          <Path
-            testID="take-pitch"
-            d={pathOf(curves.take)}
-            fill="none"
-            stroke={colours.rubric}
-            strokeWidth={3}
-            strokeLinecap="round"
-          />
+          <Path testID="take-pitch" d={pathOf(curves.take)} fill="none" {...pens.yours} />
           {!morae && <Line x1={0} x2={width} y1={HEIGHT} y2={HEIGHT} stroke={colours.faded} />}
           {!morae &&
             word.phones.map(({ ipa }, index) => (
@@ -111,8 +106,8 @@ export function PitchPlot({ word, curves }: { word: Word; curves: PitchCurves })
       </View>
       {morae && <AccentPattern morae={morae} fill />}
       <Row justify="center" wrap style={styles.legend}>
-        <Key label="you" stroke={colours.rubric} strokeWidth={3} />
-        <Key label="native" stroke={colours.ink} strokeWidth={1.5} strokeDasharray={NATIVE_DASH} />
+        <Key label="yours" {...pens.yours} />
+        <Key label="native" {...pens.native} />
         {stressed && <Key label="stressed syllable" stroke={colours.wash} strokeWidth={14} />}
       </Row>
       {!morae && (

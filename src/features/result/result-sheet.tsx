@@ -123,9 +123,7 @@ export function ResultSheet({
       <PhoneRow outcome={outcome} selected={selected} onSelect={select} />
       {selected === null || advice === null ? (
         <Text variant="gloss" align="center">
-          {keepRecordings
-            ? 'Tap a sound for its advice, and to hear how you said it.'
-            : 'Tap a sound for its advice.'}
+          {keepRecordings ? 'Tap a sound to hear yours, with advice.' : 'Tap a sound for its advice.'}
         </Text>
       ) : (
         <PhoneAdvice outcome={outcome} index={selected} text={advice.text} />

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { ContrastEntry } from '@/features/pairs/contrast-entry';
 import { useSpeech } from '@/features/playback';
 import { SymbolEntry } from '@/features/symbols';
 import { ExampleEntry } from '@/features/symbols/example-entry';
@@ -16,11 +17,12 @@ const ANNOUNCE_AFTER_MS = 800;
 const SUGGESTIONS: Record<LanguageCode, string> = {
   en: 'Try a word (ship), a spelling (th), a symbol (ɪ) or a transcription (/ʃip/).',
   fr: 'Try a word (lune), a spelling (eau), a symbol (ø) or an English meaning (water).',
-  ja: 'Try a kana (つ), a word (かさ or 傘), a symbol (ɕ) or an English meaning (rain).',
+  ja: 'Try a kana (つ), a word (kasa, かさ or 傘), a symbol (ɕ) or an English meaning (rain).',
   de: 'Try a word (Licht), a spelling (sch), a symbol (ç) or an English meaning (house).',
 };
 
-const countOf = ({ symbols, examples }: SearchResults): number => symbols.length + examples.length;
+const countOf = ({ symbols, examples, pairs }: SearchResults): number =>
+  symbols.length + examples.length + pairs.length;
 
 interface SearchResultListProps {
   query: string;
@@ -56,7 +58,7 @@ export function SearchResultList({ query, language, onLanguage }: SearchResultLi
       </View>
     );
   }
-  const { symbols, examples } = results;
+  const { symbols, examples, pairs } = results;
   return (
     <>
       {symbols.length > 0 && (
@@ -84,6 +86,13 @@ export function SearchResultList({ query, language, onLanguage }: SearchResultLi
         >
           {examples.slice(0, MAX_WORDS).map((example) => (
             <ExampleEntry key={example.id} example={example} speech={speech} />
+          ))}
+        </Section>
+      )}
+      {pairs.length > 0 && (
+        <Section title="Minimal pairs">
+          {pairs.map(({ contrast, pair }) => (
+            <ContrastEntry key={contrast.id} contrast={contrast} pair={pair} />
           ))}
         </Section>
       )}

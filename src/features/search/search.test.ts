@@ -25,6 +25,7 @@ it.each([
   ['y:', 'de', 'yː'],
   ['つ', 'ja', 'ts'],
   ['キャ', 'ja', 'kʲ'],
+  ['tsu', 'ja', 'ts'],
 ])('"%s" in %s finds the symbol %s first', (typed, language, glyph) => {
   expect(glyphs(typed, language)[0]).toBe(glyph);
 });
@@ -71,5 +72,18 @@ it('takes any text, and lists nothing twice', () => {
     }),
     { seed: 1 },
   );
-  expect(search('  ', 'en')).toEqual({ symbols: [], examples: [] });
+  expect(search('  ', 'en')).toEqual({ symbols: [], examples: [], pairs: [] });
+});
+
+it('finds Japanese words typed in Latin letters, and still their English meanings', () => {
+  expect(words('kasa', 'ja')[0]).toBe('傘');
+  expect(words('Sangatsu', 'ja')[0]).toBe('三月');
+  expect(words('rain', 'ja')[0]).toBe('雨');
+});
+
+it('finds the minimal pairs that a word is in', () => {
+  const pairs = (typed, language) =>
+    search(typed, language).pairs.map(({ pair }) => pair.map(({ text }) => text));
+  expect(pairs('hashi', 'ja')).toContainEqual(['箸', '端']);
+  expect(pairs('seat', 'en')).toContainEqual(['sit', 'seat']);
 });

@@ -4,18 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { type PhoneticSymbol, symbolById } from '@/catalogue';
 import { AcrossLanguages } from '@/features/across';
-import { MouthPlate } from '@/features/mouth';
 import { SymbolContrasts } from '@/features/pairs/symbol-contrasts';
 import { MissingVoiceNotice, useSpeech } from '@/features/playback';
 import { openPractice } from '@/features/routes';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { storage, useIsFavourite } from '@/storage';
-import { Button, goBack, IconButton, Row, Screen, Section, space, Text } from '@/ui';
+import { Button, goBack, IconButton, LARGE_TEXT, Row, Screen, Section, useFontScale } from '@/ui';
 
 import { ExampleEntry } from './example-entry';
 import { GROUP_NAMES } from './groups';
+import { HowToSay } from './how-to-say';
 import { SymbolHeading } from './symbol-heading';
+import { SymbolStep } from './symbol-step';
 import { type Review, useReview } from './use-review';
 
 export function SymbolDetailScreen(): ReactElement {
@@ -29,6 +30,7 @@ function SymbolDetail({ symbol, review }: { symbol: PhoneticSymbol; review: Revi
   const { id, languageCode, examples } = symbol;
   const speech = useSpeech(languageCode);
   const favourite = useIsFavourite(id);
+  const largeText = useFontScale() > LARGE_TEXT;
   const place = review ? `${review.position} of ${review.count}` : GROUP_NAMES[symbol.group];
   return (
     <Screen
@@ -46,21 +48,24 @@ function SymbolDetail({ symbol, review }: { symbol: PhoneticSymbol; review: Revi
         />
       }
       footer={
-        <Row gap={2} wrap>
-          {review && (
+        <Row gap={2} wrap={review !== null}>
+          {review ? (
             <IconButton
               icon="previous"
               label="Previous favourite"
               disabled={review.position === 1}
               onPress={review.previous}
             />
+          ) : (
+            <SymbolStep from={symbol} by={-1} />
           )}
           <Button
             label="Practise"
-            icon="microphone"
+            icon={largeText ? undefined : 'microphone'}
             onPress={() => openPractice(examples[0].id)}
-            style={styles.grow}
+            style={[styles.grow, styles.shrink]}
           />
+          {!review && <SymbolStep from={symbol} by={1} />}
           {review &&
             (review.position < review.count ? (
               <Button
@@ -78,15 +83,7 @@ function SymbolDetail({ symbol, review }: { symbol: PhoneticSymbol; review: Revi
     >
       <SymbolHeading symbol={symbol} speech={speech} />
       <MissingVoiceNotice language={languageCode} />
-      <Section title="How to say it">
-        <Text style={styles.paragraph}>{symbol.description}</Text>
-        {symbol.note && (
-          <Text variant="small" tone="faded" style={styles.paragraph}>
-            {symbol.note}
-          </Text>
-        )}
-        <MouthPlate symbol={symbol} />
-      </Section>
+      <HowToSay symbol={symbol} />
       <Section title="Example words">
         {examples.map((example) => (
           <ExampleEntry key={example.id} example={example} speech={speech} />
@@ -98,4 +95,4 @@ function SymbolDetail({ symbol, review }: { symbol: PhoneticSymbol; review: Revi
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, paragraph: { marginTop: space(3) } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 }, shrink: { flexShrink: 1 } });

@@ -61,7 +61,8 @@ function SymbolTile({ symbol }: { symbol: PhoneticSymbol }): ReactElement {
   const styles = useStyles(makeStyles);
   const best = useBestScore(symbol.id);
   const favourite = useIsFavourite(symbol.id);
-  const key = symbol.kana?.slice(0, KANA_SHOWN).join(' ') ?? symbol.examples[0].word.text;
+  const { text, reading = text } = symbol.examples[0].word;
+  const key = symbol.kana?.slice(0, KANA_SHOWN).join(' ') ?? reading;
 
   return (
     <Touchable

@@ -10,7 +10,7 @@ import { SymbolGlyph } from './symbol-glyph';
 
 /** The head of a symbol's entry: the symbol, its name, how it is written and how the learner has done. */
 export function SymbolHeading({ symbol, speech }: { symbol: PhoneticSymbol; speech: Speech }): ReactElement {
-  const { name, spellings, british, kana, sampleSyllable } = symbol;
+  const { name, british, sampleSyllable } = symbol;
   const stats = useSymbolStats(symbol.id);
   return (
     <Stack gap={1}>
@@ -28,7 +28,7 @@ export function SymbolHeading({ symbol, speech }: { symbol: PhoneticSymbol; spee
       <Text variant="heading" heading={2}>
         {name}
       </Text>
-      {kana ? <Fact term="kana">{kana.join('・')}</Fact> : <Fact term="spelt">{spellings.join(', ')}</Fact>}
+      <Writing symbol={symbol} />
       {british && (
         <Fact term="British dictionaries">
           <Ipa spoken={british === symbol.glyph ? 'the same symbol' : `another symbol: ${british}`}>
@@ -43,6 +43,14 @@ export function SymbolHeading({ symbol, speech }: { symbol: PhoneticSymbol; spee
       )}
     </Stack>
   );
+}
+
+function Writing({ symbol: { kana, spellings, examples } }: { symbol: PhoneticSymbol }): ReactElement {
+  if (kana) return <Fact term="kana">{kana.join('・')}</Fact>;
+  const listed = spellings.join(', ');
+  if (listed.startsWith('not ')) return <Text variant="gloss">{listed}</Text>;
+  // An accent pattern has no spelling, only the name that Japanese dictionaries give it.
+  return <Fact term={examples[0].focus.feature === 'accent' ? 'also called' : 'spelt'}>{listed}</Fact>;
 }
 
 function Fact({ term, children }: { term: string; children: ReactNode }): ReactElement {

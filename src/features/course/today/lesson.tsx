@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { type PhoneticSymbol, spokenTip } from '@/catalogue';
 import { describeConfusion } from '@/features/confusions';
-import { MouthCorrection, MouthPlate } from '@/features/mouth';
+import { MouthCorrection } from '@/features/mouth';
 import { correctionFor } from '@/features/mouth/correction';
 import { MissingVoiceNotice, useSpeech } from '@/features/playback';
+import { HowToSay } from '@/features/symbols/how-to-say';
 import { SymbolHeading } from '@/features/symbols/symbol-heading';
 import type { LanguageStats } from '@/storage';
 import { announce, Button, Screen, Section, space, Text } from '@/ui';
@@ -61,10 +62,7 @@ export function Lesson({ symbol, head, marks, onNext, weak, stats }: LessonProps
           {drawn && <MouthCorrection language={language} asked={drawn.asked} heard={drawn.heard} />}
         </Section>
       )}
-      <Section title="How to say it">
-        <Text style={styles.paragraph}>{symbol.description}</Text>
-        {!drawn && <MouthPlate symbol={symbol} />}
-      </Section>
+      <HowToSay symbol={symbol} withPlate={!drawn} />
     </Screen>
   );
 }
