@@ -1,38 +1,13 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PROJECT_ROOT } from '../project-root';
 import { runExpo } from './expo';
 import { makeInstallable } from './offline';
+import { hashSources } from './sources';
 
 export const DEFAULT_WEB_FOLDER = join(PROJECT_ROOT, 'dist/web');
 
-const SOURCES = [
-  'src',
-  'assets',
-  'public',
-  'plugins',
-  'tools/web',
-  'app.config.ts',
-  'babel.config.js',
-  'metro.config.js',
-  'package-lock.json',
-];
 const STAMP = '.sources';
-
-function filesUnder(path: string): string[] {
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
-}
-
-function hashSources(): string {
-  const hash = createHash('sha256');
-  const files = SOURCES.flatMap((source) => filesUnder(join(PROJECT_ROOT, source)));
-  for (const file of files.filter((path) => !/\.test\.tsx?$/.test(path)).sort()) {
-    hash.update(file).update(readFileSync(file));
-  }
-  return hash.digest('hex');
-}
 
 /** Exports the web app into `folder`, unless what is there was made from the same sources. */
 export async function exportWebApp(folder: string): Promise<void> {

@@ -3,26 +3,15 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import type { Contrast } from '@/catalogue';
 import { stopPlayback, useVoices, VOICE_GUIDANCE } from '@/device';
-import {
-  missedIn,
-  nextLabel,
-  Prompt,
-  quoted,
-  RoundScreen,
-  RoundSummary,
-  saveAnswer,
-  Stage,
-  useRound,
-} from '@/features/round';
+import { nextLabel, Prompt, quoted, RoundScreen, saveAnswer, Stage, useRound } from '@/features/round';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { Button, EmptyState, LoadingState, Screen, Text } from '@/ui';
 
 import { ContrastTitle } from './contrast-title';
 import type { Side } from './difference';
+import { DrillSummary } from './drill-summary';
 import { PairChoices } from './pair-choices';
-import { PairList } from './pair-list';
 import { drawListeningTrials, type ListeningTrial, type Speaker, speakerFor } from './speakers';
-import { pairsIn } from './trials';
 import { type PairPlayer, usePairPlayer } from './use-pair-player';
 
 const HEAD = 'Listening';
@@ -75,9 +64,9 @@ function ListeningRound({ contrast, player }: { contrast: Contrast; player: Pair
   }, [question, given]);
 
   if (!question) {
-    const missed = pairsIn(missedIn(round));
     return (
-      <RoundSummary
+      <DrillSummary
+        contrast={contrast}
         head={HEAD}
         round={round}
         advice={{
@@ -86,7 +75,6 @@ function ListeningRound({ contrast, player }: { contrast: Contrast; player: Pair
         }}
         onward={{ label: 'Now say them', icon: 'microphone', onPress: switchToSpeaking }}
         onRestart={restart}
-        missed={missed.length > 0 && <PairList contrast={contrast} pairs={missed} />}
       />
     );
   }

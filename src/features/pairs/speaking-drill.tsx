@@ -4,16 +4,16 @@ import type { Contrast } from '@/catalogue';
 import { haptic, playSamples, stopPlayback } from '@/device';
 import { RecordControl } from '@/features/practice';
 import { useRecorder } from '@/features/recording';
-import { missedIn, nextLabel, RoundScreen, RoundSummary, saveAnswer, useRound } from '@/features/round';
+import { nextLabel, RoundScreen, saveAnswer, useRound } from '@/features/round';
 import type { Refusal } from '@/scoring';
 import { useSettings } from '@/storage';
 
 import type { Side } from './difference';
+import { DrillSummary } from './drill-summary';
 import { sideSpoken } from './judge';
-import { PairList } from './pair-list';
 import { SideButton } from './side-button';
 import { SpeakingQuestion } from './speaking-question';
-import { drawSpeakingTrials, pairsIn, type Trial } from './trials';
+import { drawSpeakingTrials, type Trial } from './trials';
 
 const HEAD = 'Speaking';
 const PAIRS_IN_A_ROUND = 3;
@@ -49,9 +49,9 @@ export function SpeakingDrill({ contrast }: { contrast: Contrast }): ReactElemen
   });
 
   if (!question) {
-    const missed = pairsIn(missedIn(round));
     return (
-      <RoundSummary
+      <DrillSummary
+        contrast={contrast}
         head={HEAD}
         round={round}
         advice={{
@@ -59,7 +59,6 @@ export function SpeakingDrill({ contrast }: { contrast: Contrast }): ReactElemen
           failed: `${contrast.hint} Only the first try at each word was counted.`,
         }}
         onRestart={restart}
-        missed={missed.length > 0 && <PairList contrast={contrast} pairs={missed} />}
       />
     );
   }

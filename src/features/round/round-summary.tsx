@@ -20,7 +20,7 @@ import {
 
 import { type Answer, type Round, scoreOf } from './round';
 
-interface RoundSummaryProps {
+export interface RoundSummaryProps {
   head: string;
   round: Round<unknown, Answer>;
   /** What to do next, after a good round and after a poor one. */
