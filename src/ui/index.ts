@@ -1,5 +1,6 @@
 export { announce, useFontScale } from '@/device/presentation';
 
+export * from './below-the-fold';
 export * from './button';
 export * from './counted';
 export * from './dialog';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Contrast } from '@/catalogue';
 import { recentRecord, recentScore } from '@/features/round';
 import { openDrill } from '@/features/routes';
-import { useLanguageStats } from '@/storage';
+import type { LanguageStats } from '@/storage';
 import { Entry, Icon, Ipa, LARGE_TEXT, Row, scoreTone, Stack, Text, useFontScale } from '@/ui';
 
 import type { Pair } from './difference';
@@ -17,14 +17,16 @@ const DRILLS = [
 
 interface ContrastEntryProps {
   contrast: Contrast;
+  /** Read once for the whole list. */
+  stats: LanguageStats | null;
   /** The words to show, if not its first pair. */
   pair?: Pair;
 }
 
 /** A contrast in a list, with how its latest answers went. */
-export function ContrastEntry({ contrast, pair }: ContrastEntryProps): ReactElement {
+export function ContrastEntry({ contrast, stats, pair }: ContrastEntryProps): ReactElement {
   const { id, languageCode, title, pairs } = contrast;
-  const tallies = useLanguageStats(languageCode)?.contrasts[id];
+  const tallies = stats?.contrasts[id];
   const records = DRILLS.flatMap((drill) => {
     const tally = tallies?.[drill.kind];
     return tally ? [{ ...drill, record: recentRecord(tally), tone: scoreTone(recentScore(tally)) }] : [];

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { catalogueOf, type Contrast, isLanguageCode, symbolById } from '@/catalogue';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
-import { LANGUAGE_NAMES } from '@/scoring';
-import { Screen, Section, space, Text } from '@/ui';
+import { LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
+import { useLanguageStats } from '@/storage';
+import { BelowTheFold, LongList, Screen, Section, space, Text } from '@/ui';
 
 import { ContrastEntry } from './contrast-entry';
 
@@ -19,19 +20,30 @@ function headingOf({ kind, symbolIds }: Contrast): string {
 
 export function PairsScreen(): ReactElement {
   const { code } = useLocalSearchParams();
-  if (!isLanguageCode(code)) return <NotFoundScreen />;
+  return isLanguageCode(code) ? <Contrasts language={code} /> : <NotFoundScreen />;
+}
+
+function Contrasts({ language }: { language: LanguageCode }): ReactElement {
+  const stats = useLanguageStats(language);
+  const [first, ...rest] = Array.from(
+    group(catalogueOf(language).contrasts, headingOf),
+    ([heading, contrasts]) => (
+      <Section key={heading} title={heading}>
+        <LongList>
+          {contrasts.map((contrast) => (
+            <ContrastEntry key={contrast.id} contrast={contrast} stats={stats} />
+          ))}
+        </LongList>
+      </Section>
+    ),
+  );
   return (
-    <Screen back head={LANGUAGE_NAMES[code]} title="Minimal pairs">
+    <Screen back head={LANGUAGE_NAMES[language]} title="Minimal pairs">
       <Text tone="faded" style={styles.lead}>
         Words that differ in one thing only. Learn to hear the difference, then to say it.
       </Text>
-      {Array.from(group(catalogueOf(code).contrasts, headingOf), ([heading, contrasts]) => (
-        <Section key={heading} title={heading}>
-          {contrasts.map((contrast) => (
-            <ContrastEntry key={contrast.id} contrast={contrast} />
-          ))}
-        </Section>
-      ))}
+      {first}
+      <BelowTheFold>{rest}</BelowTheFold>
     </Screen>
   );
 }

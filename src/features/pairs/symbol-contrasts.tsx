@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { catalogueOf, type PhoneticSymbol } from '@/catalogue';
+import { useLanguageStats } from '@/storage';
 import { Section } from '@/ui';
 
 import { ContrastEntry } from './contrast-entry';
 
 /** The drills that set a symbol against those it is confused with. */
 export function SymbolContrasts({ symbol }: { symbol: PhoneticSymbol }): ReactElement | null {
+  const stats = useLanguageStats(symbol.languageCode);
   const contrasts = catalogueOf(symbol.languageCode).contrasts.filter(({ symbolIds }) =>
     symbolIds.includes(symbol.id),
   );
@@ -14,7 +16,7 @@ export function SymbolContrasts({ symbol }: { symbol: PhoneticSymbol }): ReactEl
   return (
     <Section title="Minimal pairs">
       {contrasts.map((contrast) => (
-        <ContrastEntry key={contrast.id} contrast={contrast} />
+        <ContrastEntry key={contrast.id} contrast={contrast} stats={stats} />
       ))}
     </Section>
   );

@@ -6,11 +6,13 @@ import { useSpeech } from '@/features/playback';
 import { SymbolEntry } from '@/features/symbols';
 import { ExampleEntry } from '@/features/symbols/example-entry';
 import { LANGUAGE_CODES, LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
-import { announce, EmptyState, Section, Text } from '@/ui';
+import { useLanguageStats } from '@/storage';
+import { announce, EmptyState, LongList, Section, Text } from '@/ui';
 
-import { search, type SearchResults } from './search';
+import { prepareSearch, search, type SearchResults } from './search';
 
 const MAX_WORDS = 25;
+const PREPARE_AFTER_MS = 100;
 /** A screen reader should hear the count once typing pauses, not at every key. */
 const ANNOUNCE_AFTER_MS = 800;
 
@@ -32,6 +34,12 @@ interface SearchResultListProps {
 
 export function SearchResultList({ query, language, onLanguage }: SearchResultListProps): ReactElement {
   const speech = useSpeech(language);
+  const stats = useLanguageStats(language);
+  // While the keyboard opens, so that the first letter does not wait for it.
+  useEffect(() => {
+    const timer = setTimeout(prepareSearch, PREPARE_AFTER_MS, language);
+    return () => clearTimeout(timer);
+  }, [language]);
   const results = useMemo(() => search(query, language), [query, language]);
   const isBlank = query.trim() === '';
   useEffect(() => {
@@ -84,15 +92,17 @@ export function SearchResultList({ query, language, onLanguage }: SearchResultLi
             )
           }
         >
-          {examples.slice(0, MAX_WORDS).map((example) => (
-            <ExampleEntry key={example.id} example={example} speech={speech} />
-          ))}
+          <LongList>
+            {examples.slice(0, MAX_WORDS).map((example) => (
+              <ExampleEntry key={example.id} example={example} speech={speech} />
+            ))}
+          </LongList>
         </Section>
       )}
       {pairs.length > 0 && (
         <Section title="Minimal pairs">
           {pairs.map(({ contrast, pair }) => (
-            <ContrastEntry key={contrast.id} contrast={contrast} pair={pair} />
+            <ContrastEntry key={contrast.id} contrast={contrast} stats={stats} pair={pair} />
           ))}
         </Section>
       )}

@@ -131,14 +131,26 @@ function findExamples(
   return [...byWord.values()];
 }
 
-const pairIndexes: Partial<Record<LanguageCode, (FoundPair & { forms: string[] })[]>> = {};
+type IndexedPair = FoundPair & { forms: string[] };
 
-/** One pair for each contrast. */
-function findPairs(language: LanguageCode, { text, romaji }: Query): FoundPair[] {
+const pairIndexes: Partial<Record<LanguageCode, IndexedPair[]>> = {};
+
+function pairIndexOf(language: LanguageCode): IndexedPair[] {
   pairIndexes[language] ??= catalogueOf(language).contrasts.flatMap((contrast) =>
     contrast.pairs.map((pair) => ({ contrast, pair, forms: pair.flatMap(formsOf) })),
   );
-  return pairIndexes[language]
+  return pairIndexes[language];
+}
+
+/** Builds what the first search in a language would have to. */
+export function prepareSearch(language: LanguageCode): void {
+  indexOf(language);
+  pairIndexOf(language);
+}
+
+/** One pair for each contrast. */
+function findPairs(language: LanguageCode, { text, romaji }: Query): FoundPair[] {
+  return pairIndexOf(language)
     .filter(({ forms }) => forms.includes(romaji ?? text))
     .filter(({ contrast }, index, found) => contrast !== found[index - 1]?.contrast);
 }

@@ -10,7 +10,17 @@ import { openPractice } from '@/features/routes';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { storage, useIsFavourite } from '@/storage';
-import { Button, goBack, IconButton, LARGE_TEXT, Row, Screen, Section, useFontScale } from '@/ui';
+import {
+  BelowTheFold,
+  Button,
+  goBack,
+  IconButton,
+  LARGE_TEXT,
+  Row,
+  Screen,
+  Section,
+  useFontScale,
+} from '@/ui';
 
 import { ExampleEntry } from './example-entry';
 import { GROUP_NAMES } from './groups';
@@ -84,13 +94,15 @@ function SymbolDetail({ symbol, review }: { symbol: PhoneticSymbol; review: Revi
       <SymbolHeading symbol={symbol} speech={speech} />
       <MissingVoiceNotice language={languageCode} />
       <HowToSay symbol={symbol} />
-      <Section title="Example words">
-        {examples.map((example) => (
-          <ExampleEntry key={example.id} example={example} speech={speech} />
-        ))}
-      </Section>
-      <SymbolContrasts symbol={symbol} />
-      <AcrossLanguages symbol={symbol} />
+      <BelowTheFold>
+        <Section title="Example words">
+          {examples.map((example) => (
+            <ExampleEntry key={example.id} example={example} speech={speech} />
+          ))}
+        </Section>
+        <SymbolContrasts symbol={symbol} />
+        <AcrossLanguages symbol={symbol} />
+      </BelowTheFold>
     </Screen>
   );
 }
