@@ -17,7 +17,7 @@ from utterances import Utterance, Voices
 ROW_LANGUAGES = ["en", "en", "fr", "de", "ja"]
 ROW_FRAMES = 768
 GAP_FRAMES = 3  # the furthest that any layer looks
-EVENT_CHANCE = 0.03
+EVENT_CHANCE = 0.06
 IGNORED = -100
 
 

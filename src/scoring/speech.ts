@@ -22,6 +22,8 @@ export interface Speech {
   /** A unit vector a frame, one after another. */
   embedding: Float32Array;
   stress: Float32Array;
+  /** The largest of `frames`. */
+  bestLogits: number[];
   pitchHz: number[];
   periodicity: number[];
   /** Under the take's loudest frame. */
@@ -33,7 +35,7 @@ const TRIM_DB = -40;
 const MARGIN_FRAMES = 10;
 const MIN_SPEECH_FRAMES = 4;
 /** Every word has a vowel; humming, sneezes and most noise have nothing that the model takes for one. */
-const MIN_VOWEL_FRAMES = 2;
+const MIN_VOWEL_FRAMES = 1;
 /** The least share of a take's energy that must lie in its speech. */
 const MIN_SPEECH_ENERGY = 0.15;
 /** A take that opens this loud, with speech this soon, was begun before the microphone opened. */
@@ -103,6 +105,7 @@ export function findSpeech(
     frames: columns.slice(frameStart, embeddingStart),
     embedding: unitVectors(columns.slice(embeddingStart), frameCount),
     stress: columns[embeddingStart + EMBEDDING_SIZE],
+    bestLogits: classes.slice(firstFrame, end).map((best, frame) => columns[frameStart + best][frame]),
     pitchHz: pitchHz.slice(firstFrame, end),
     periodicity: periodicity.slice(firstFrame, end),
     levelDb: levelDb.slice(firstFrame, end),
@@ -120,6 +123,7 @@ export function sliceSpeech(speech: Speech, { start, end }: Span): Speech {
     frames: speech.frames.map(part),
     embedding: speech.embedding.subarray(start * EMBEDDING_SIZE, end * EMBEDDING_SIZE),
     stress: part(speech.stress),
+    bestLogits: speech.bestLogits.slice(start, end),
     pitchHz: speech.pitchHz.slice(start, end),
     periodicity: speech.periodicity.slice(start, end),
     levelDb: speech.levelDb.slice(start, end),

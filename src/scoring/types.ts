@@ -19,7 +19,7 @@ export interface Focus {
 export interface Reference {
   /** A unit vector for each 20 ms frame, scaled to ±127. */
   frames: Int8Array;
-  /** Semitones from the speaker's median at 20 even points; null where it is no model to follow. */
+  /** Height from -1 to 1 at 20 even points; null where it is no model to follow. */
   pitch: number[] | null;
   /** The frame at which each phone of the transcription ends. */
   phoneEnds: number[];

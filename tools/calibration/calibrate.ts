@@ -11,7 +11,7 @@ import {
 } from '@/scoring';
 import { accentCandidates, accentOf, melodyFeatures, moraSpans } from '@/scoring/assessment/accent';
 import { durationFeatures } from '@/scoring/assessment/durations';
-import { hasTwoLengths, lengthFeatures, readingsAt } from '@/scoring/assessment/evidence';
+import { lengthCounts, lengthFeatures, readingsAt } from '@/scoring/assessment/evidence';
 import { alignWord } from '@/scoring/assessment/hearing';
 import { PitchTrack } from '@/scoring/assessment/pitch-track';
 import { stressCandidates } from '@/scoring/assessment/stress';
@@ -23,6 +23,7 @@ import { readSpokenClips, sampleVoices, type SpokenClip } from '../corpus/spoken
 import { isModelVoice, isSetAside } from '../corpus/voices';
 import { packModel, type TrainedModel } from '../training/pack-model';
 import { confusionsOf } from './confusions';
+import { measureForeignLeads } from './foreign-leads';
 import { type Choice, fitChoices, fitValues } from './fit';
 
 const STRANGER_CLIPS = 500;
@@ -74,8 +75,7 @@ function soundAndLengthChoices(
       frequency: logFrequency(speech.language, quality),
     }));
     choices.sounds.push({ options, right: readings.map(({ quality }) => own.includes(quality)) });
-    const oneLength = own.filter((quality) => quality === own[0]).length === 1;
-    if (oneLength && own[0] !== 'ɛ' && hasTwoLengths(speech, timing.places[index], own[0])) {
+    if (lengthCounts(speech, timing.places[index], sounds)) {
       const long = isLong(sounds[0]);
       // Long sounds are rare in words, but as likely as short ones from a learner.
       const weight = !long ? 1 : speech.language === 'de' ? 1.5 : isVowel(sounds[0]) ? 6 : 10;
@@ -140,7 +140,7 @@ function fitAccents(clips: SpokenClip[]): Pick<Calibration, 'accent' | 'melody'>
 /** Learns how far to trust each sign, from voices that `trained` has never heard. */
 export async function calibrate(corpus: string, trained: TrainedModel): Promise<Calibration> {
   const languages = Object.fromEntries(
-    LANGUAGE_CODES.map((code) => [code, { duration: {}, confusions: confusionsOf(code) }]),
+    LANGUAGE_CODES.map((code) => [code, { duration: {}, confusions: confusionsOf(code), foreignLeads: {} }]),
   );
   const blank = { sound: {}, long: {}, stress: {}, accent: {}, melody: {}, languages } as Calibration;
   const model: PhoneModel = readPhoneModel(packModel(trained, blank))._unsafeUnwrap();
@@ -157,11 +157,13 @@ export async function calibrate(corpus: string, trained: TrainedModel): Promise<
     ),
   ]);
   const clips = await readSpokenClips('Calibrating', corpus, [...chosen], model);
+  const strangers = clips.filter(({ clip }) => isSetAside(clip));
   // Durations come first: every other sign is measured against them.
   for (const code of LANGUAGE_CODES) {
     calibration.languages[code].duration = fitDurations(clips.filter(({ clip }) => clip.language === code));
+    calibration.languages[code].foreignLeads = measureForeignLeads(model, code, strangers);
   }
-  const strangers = clips.filter(({ clip }) => isSetAside(clip));
+
   const logFrequency = logFrequencies(strangers);
   const choices = strangers.map((clip) => soundAndLengthChoices(clip, logFrequency));
   return {

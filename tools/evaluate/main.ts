@@ -64,7 +64,7 @@ interface Options {
 }
 
 void withCorpus(program)
-  .name('npm run evaluate --')
+  .name('evaluate')
   .description('Measures the scorer on the test voices, which must never be tuned on.')
   .addOption(
     new Option('--only <measures...>').choices(Object.keys(MEASURES)).default(Object.keys(MEASURES), 'all'),

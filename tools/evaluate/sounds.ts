@@ -29,7 +29,7 @@ function measures(results: Scored[]): string[] {
 }
 
 /** The plain recipe needs a recording of the word asked for, so it applies only to cases that have one. */
-export async function scorePlainly(label: string, corpus: string, cases: Case[]): Promise<Scored[]> {
+async function scorePlainly(label: string, corpus: string, cases: Case[]): Promise<Scored[]> {
   const known = new Map<string, PlainFeatures>();
   const featuresOf = async (path: string): Promise<PlainFeatures> => {
     const features = known.get(path) ?? plainFeatures(await readClip(join(corpus, path)), SAMPLE_RATE_HZ);

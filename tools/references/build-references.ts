@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -10,15 +9,20 @@ import { writeReferenceBank } from '@/scoring/references';
 import { type NativeClip, readNativeClips } from '../corpus/corpus';
 import { readSpokenClips, type SpokenClip } from '../corpus/spoken-words';
 import { ScoringAssets } from '../score/assets';
+import { sha256Of } from '../voices/checksum';
+import { originPathOf, suitsAStore } from '../voices/sources';
 import { type Cut, cutReference } from './cut-reference';
-import { findRecordings, isFreelyPlayable } from './find-recordings';
+import { findRecordings } from './find-recordings';
 
 type Candidate = Cut & { clip: NativeClip };
 
 /** The best recording of each of up to three voices: first those that may be played, then words said alone. */
 function bestCuts(word: Word, recordings: SpokenClip[]): Candidate[] {
   const merit = ({ clip, fit, fromPhrase, pitchAgrees }: Candidate): number =>
-    fit + 40 * Number(isFreelyPlayable(clip)) + 15 * Number(!fromPhrase) + 10 * Number(pitchAgrees);
+    fit +
+    40 * Number(suitsAStore(clip) && originPathOf(clip) !== null) +
+    15 * Number(!fromPhrase) +
+    10 * Number(pitchAgrees);
   return recordings
     .flatMap((spoken) => {
       const cut = cutReference(spoken, word);
@@ -31,9 +35,7 @@ function bestCuts(word: Word, recordings: SpokenClip[]): Candidate[] {
 
 function sourceOf(corpus: string, { clip, startMs, endMs, pitchAgrees }: Candidate): object {
   const { path, speaker, credit, licence, origin } = clip;
-  const sha256 = createHash('sha256')
-    .update(readFileSync(join(corpus, path)))
-    .digest('hex');
+  const sha256 = sha256Of(readFileSync(join(corpus, path)));
   return {
     path,
     sha256,

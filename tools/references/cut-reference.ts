@@ -23,7 +23,7 @@ export interface Cut {
 
 const MARGIN_MS = 120;
 /** A recording with a phone under this, or phones that average under the pass mark, is of something else. */
-const LEAST_PHONE_SCORE = 35;
+const LEAST_PHONE_SCORE = 25;
 
 /** The phones that are said before and after the word. */
 function surroundings({ phones, words, clip }: SpokenClip, word: Word): [Phone[], Phone[]] | undefined {

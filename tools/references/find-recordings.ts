@@ -13,9 +13,6 @@ const contains = (tokens: string[], run: string[]): boolean =>
 
 const MAX_RECORDINGS = 8;
 
-/** Only these can be played in a store build. */
-export const isFreelyPlayable = ({ licence }: NativeClip): boolean => !licence.includes('GPL');
-
 /** For each word, the training recordings that hold it: those of words and short phrases, else a few sentences. */
 export function findRecordings(words: Word[], corpusClips: NativeClip[]): Map<Word, NativeClip[]> {
   const clips = corpusClips

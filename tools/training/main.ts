@@ -13,8 +13,8 @@ import { packModel, readTrainedModel } from './pack-model';
 import { prepareTrainingData } from './prepare';
 import { runTrainerScript, setUpPython } from './python';
 
-const FIRST_STEPS = 30_000;
-const FINAL_STEPS = 14_000;
+const FIRST_STEPS = 28_000;
+const FINAL_STEPS = 12_000;
 const CHECK_FIXTURE = join(__dirname, '../../src/scoring/model/pytorch-outputs.json');
 
 const rounded = (_: string, value: unknown): unknown =>
@@ -45,7 +45,7 @@ async function train(corpus: string, { work }: { work: string }): Promise<void> 
 }
 
 void withCorpus(program)
-  .name('npm run train --')
+  .name('train')
   .description('Trains and calibrates the phone model, and rebuilds the references. Run it again to resume.')
   .option('--work <folder>', 'where features and checkpoints are kept', 'build/training')
   .action(train)

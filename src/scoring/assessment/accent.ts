@@ -76,5 +76,5 @@ export function melodyFeatures(mora: number, count: number, accent: number | nul
       : mora - 1 === accent
         ? 'falling'
         : 'low';
-  return { [`${pattern} ${height}`]: 1, [`${pattern} ${height} time`]: mora / count };
+  return { [`${pattern} ${height}`]: 1, time: mora / count };
 }

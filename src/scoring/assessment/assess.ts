@@ -1,6 +1,5 @@
 import type { Result } from 'neverthrow';
 
-import { mean } from '../numbers';
 import type { Speech } from '../speech';
 import type { Take } from '../take';
 import type { Assessment, Fault, Prompt, Refusal } from '../types';
@@ -17,24 +16,36 @@ export const SCORER_VERSION = 1;
 
 const WEIGHTS = { sound: 0.6, length: 0.2, pitch: 0.2 };
 /** With no one sound being practised, a phone under this fails the word. */
-const CLEARLY_WRONG = 45;
-/** Another word: phones that average under this, and more than one of them wrong. */
-const OTHER_WORD_MEAN = 58;
+const CLEARLY_WRONG = 50;
+/** Another word altogether has a sound score under this, and two or more phones wrong that make up this share. */
+const OTHER_WORD_SOUND = 40;
+const OTHER_WORD_SHARE = 0.4;
+
+const isAboutPitch = ({ focus }: Prompt): boolean =>
+  focus?.feature === 'stress' || focus?.feature === 'accent';
+
+/** The lowest score among the sounds being practised, or of the place where one must be absent. */
+function practisedSounds(
+  { focus }: Prompt,
+  hearing: Hearing,
+  phones: JudgedPhone[],
+  part: 'sound' | 'score',
+): number | undefined {
+  if (focus?.absent) return scoreOf(hearing.gaps[focus.index].doubt);
+  const scores = phones.filter(({ practised }) => practised).map((phone) => phone[part]);
+  return scores.length > 0 ? Math.min(...scores) : undefined;
+}
 
 /** The score of the thing being practised. */
 function practisedScore(
   prompt: Prompt,
-  phones: JudgedPhone[],
   hearing: Hearing,
+  phones: JudgedPhone[],
   prominence: Prominence,
 ): number | undefined {
-  const { focus } = prompt;
-  if (focus?.feature === 'stress' || focus?.feature === 'accent') return scoreOf(prominence.doubt);
-  if (focus?.absent) return scoreOf(hearing.gaps[focus.index].doubt);
-  const scores = phones.filter(({ practised }) => practised).map(({ score }) => score);
-  if (scores.length > 0) return Math.min(...scores);
+  if (isAboutPitch(prompt)) return scoreOf(prominence.doubt);
   const worst = Math.min(...phones.map(({ score }) => score));
-  return worst < CLEARLY_WRONG ? worst : undefined;
+  return practisedSounds(prompt, hearing, phones, 'score') ?? (worst < CLEARLY_WRONG ? worst : undefined);
 }
 
 /** The highest total that a take may have, given the score of what was practised. It falls with that score. */
@@ -42,6 +53,15 @@ const capFor = (score: number): number =>
   passes(score)
     ? PASS_SCORE + (score - PASS_SCORE) * 1.25 + 0.5
     : PASS_SCORE - 1 - (PASS_SCORE - 1 - score) * 0.4;
+
+/** What was practised comes first, then the worst. */
+function faultsOf(prompt: Prompt, phones: JudgedPhone[], { doubt, fault }: Prominence): Fault[] {
+  const ofPhones = [...phones]
+    .sort((a, b) => Number(b.practised) - Number(a.practised) || a.score - b.score)
+    .flatMap(({ faults }) => faults);
+  const ofPitch = fault && !passes(scoreOf(doubt)) ? [fault] : [];
+  return isAboutPitch(prompt) ? [...ofPitch, ...ofPhones] : [...ofPhones, ...ofPitch];
+}
 
 export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
   const hearing = hear(speech, prompt);
@@ -51,47 +71,41 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
   const prominence = judgeProminence(speech, prompt, timing, track);
   const contour = track && scorePitch(speech, prompt, timing, track, prominence);
   const wordLength = scoreWordLength(timing, prompt.references);
-  const practised = practisedScore(prompt, phones, hearing, prominence);
 
-  const practisedSounds = prompt.focus?.absent
-    ? [scoreOf(hearing.gaps[prompt.focus.index].doubt)]
-    : phones.filter((phone) => phone.practised).map((phone) => phone.sound);
-  const practisedSound = practisedSounds.length > 0 ? Math.min(...practisedSounds) : undefined;
-  const additions = hearing.gaps.map(({ doubt }) => scoreOf(doubt - 1.5)).filter((score) => !passes(score));
-  const soundScores = [...phones.map((phone) => phone.sound), ...additions];
-  let sound = scoreSound(referenceDistance(speech, timing, prompt.references), soundScores, practisedSound);
-  if (practisedSound !== undefined && !passes(practisedSound)) sound = Math.min(sound, practisedSound);
-  const length = Math.min(wordLength.score, ...phones.map((phone) => phone.length));
-
-  const isOtherWord =
-    mean(soundScores) < OTHER_WORD_MEAN && soundScores.filter((score) => !passes(score)).length > 1;
-  const byImportance = [...phones].sort(
-    (a, b) => Number(b.practised) - Number(a.practised) || a.score - b.score,
+  const soundScores = phones.map((phone) => phone.sound);
+  const practisedSound = practisedSounds(prompt, hearing, phones, 'sound');
+  const wordSound = scoreSound(
+    referenceDistance(speech, timing, prompt.references),
+    hearing,
+    soundScores,
+    practisedSound,
   );
-  const phoneFaults = byImportance.flatMap((phone) => phone.faults);
-  const pitchFaults = prominence.fault && !passes(scoreOf(prominence.doubt)) ? [prominence.fault] : [];
-  const pitchFirst = prompt.focus?.feature === 'stress' || prompt.focus?.feature === 'accent';
-  const faults: Fault[] = isOtherWord
-    ? [{ kind: 'other-word' }]
-    : [
-        ...(pitchFirst ? [...pitchFaults, ...phoneFaults] : [...phoneFaults, ...pitchFaults]),
-        ...(track ? [] : [{ kind: 'whispered' } as const]),
-        ...(passes(wordLength.score) ? [] : [{ kind: wordLength.slow ? 'slow' : 'fast' } as const]),
-      ];
+  const sound =
+    practisedSound === undefined || passes(practisedSound) ? wordSound : Math.min(wordSound, practisedSound);
 
-  const weighted =
-    WEIGHTS.sound * sound + WEIGHTS.length * length + (contour ? WEIGHTS.pitch * contour.score : 0);
+  const wrongCount = soundScores.filter((score) => score < CLEARLY_WRONG).length;
+  const isOtherWord =
+    sound < OTHER_WORD_SOUND && wrongCount > 1 && wrongCount >= OTHER_WORD_SHARE * phones.length;
+  // The length and pitch of another word deserve no more than its sound.
+  const ceiling = isOtherWord ? sound : 100;
+  const length = Math.min(ceiling, wordLength.score, ...phones.map((phone) => phone.length));
+  const pitch = contour && Math.min(ceiling, contour.score);
+  const faults: Fault[] = isOtherWord ? [{ kind: 'other-word' }] : faultsOf(prompt, phones, prominence);
+  if (!isOtherWord && !track) faults.push({ kind: 'whispered' });
+  if (!isOtherWord && !passes(wordLength.score)) faults.push({ kind: wordLength.slow ? 'slow' : 'fast' });
+
+  const weighted = WEIGHTS.sound * sound + WEIGHTS.length * length + WEIGHTS.pitch * (pitch ?? 0);
+  const practised = practisedScore(prompt, hearing, phones, prominence);
   const total = Math.min(
-    weighted / (contour ? 1 : 1 - WEIGHTS.pitch),
+    weighted / (pitch === null ? 1 - WEIGHTS.pitch : 1),
     practised === undefined ? 100 : capFor(practised),
     faults.length > 0 ? PRAISE_SCORE - 1 : 100,
-    isOtherWord ? sound : 100,
   );
   return {
     total: Math.round(total),
     sound: Math.round(sound),
     length: Math.round(length),
-    pitch: contour && Math.round(contour.score),
+    pitch: pitch === null ? null : Math.round(pitch),
     phones: phones.map(({ shown }) => shown),
     faults,
     curves: contour && contour.curves,
@@ -103,7 +117,7 @@ export const assess = (take: Take, prompt: Prompt): Result<Assessment, Refusal> 
   take.speech.map((speech) => assessSpeech(speech, prompt));
 
 /** The lead in total that one word of a minimal pair needs over the other, and the least total for it. */
-const CLEAR_LEAD = 4;
+const CLEAR_LEAD = 10;
 const RECOGNISABLE = 60;
 
 /** Which of the words was said; null for none of them, or when it could be either. */

@@ -77,6 +77,13 @@ export function hasTwoLengths({ model, language }: Speech, { before }: Place, qu
   return both && (isVowel(quality) || isVowel(before));
 }
 
+/** Whether a slot takes only one of its sound's two lengths. Many Germans do not tell ɛ from ɛː by length. */
+export function lengthCounts(speech: Speech, place: Place, accepted: readonly string[]): boolean {
+  const quality = withoutLength(accepted[0]);
+  const takesBoth = accepted.includes(quality) && accepted.includes(`${quality}ː`);
+  return hasTwoLengths(speech, place, quality) && !takesBoth && quality !== 'ɛ';
+}
+
 /** The signs that `quality`, said in a slot, was long. */
 export function lengthFeatures(
   alignment: Alignment,
@@ -95,7 +102,7 @@ export function lengthFeatures(
 }
 
 /** The mean cosine between a slot's frames and a sound of any language. */
-export function likeness({ speech, spans }: Alignment, slot: number, sound: string): number {
+function likeness({ speech, spans }: Alignment, slot: number, sound: string): number {
   const { start, end } = spans[slot];
   let total = 0;
   for (let frame = start; frame < end; frame++) {
@@ -105,3 +112,13 @@ export function likeness({ speech, spans }: Alignment, slot: number, sound: stri
   }
   return total / Math.max(1, end - start);
 }
+
+/** How much more a slot's frames are like a sound of another language than like any of `natives`. */
+export const foreignLead = (
+  alignment: Alignment,
+  slot: number,
+  foreign: string,
+  natives: readonly string[],
+): number =>
+  likeness(alignment, slot, foreign) -
+  Math.max(...natives.filter(Boolean).map((sound) => likeness(alignment, slot, sound)));

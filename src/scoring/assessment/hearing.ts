@@ -1,6 +1,6 @@
 import { Alignment, phoneSpans } from '../alignment/alignment';
 import { type Slot, slotsOf } from '../alignment/slots';
-import { range } from '../numbers';
+import { range, sum } from '../numbers';
 import { withoutLength } from '../phonetics/inventory';
 import type { Speech } from '../speech';
 import type { Prompt } from '../types';
@@ -12,10 +12,14 @@ export interface Hearing {
   phones: Verdict[];
   gaps: Verdict[];
   timing: Timing;
+  /** How much of the sound the word leaves unexplained, in nats a phone. Natives leave about NATIVE_MISFIT. */
+  misfit: number;
 }
 
+export const NATIVE_MISFIT = 4;
+
 /** A mistake this sure is written into the word before its neighbours are judged again. */
-const SURE_DOUBT = 1.5;
+const SURE_DOUBT = 0.5;
 /** Of two accounts of one mistake, the one about the practised sound is preferred by this much. */
 const FOCUS_PREFERENCE = 3;
 /** Gaps and phones alternate in one list, where this reaches from a phone to the next. */
@@ -25,7 +29,7 @@ const isGap = (position: number): boolean => position % 2 === 0;
 
 class Judge {
   readonly timing: Timing;
-  private readonly alignment: Alignment;
+  readonly alignment: Alignment;
 
   constructor(speech: Speech, prompt: Prompt, slots: Slot[]) {
     this.alignment = new Alignment(speech, slots);
@@ -76,6 +80,8 @@ export function hear(speech: Speech, prompt: Prompt): Hearing {
   let judge = new Judge(speech, prompt, slots);
   let verdicts = positions.map((position) => judge.verdictAt(position));
 
+  const misfit = (sum(speech.bestLogits) - judge.alignment.fit.frames) / phones.length;
+
   const practised = focus?.feature === 'sound' ? 2 * focus.index + Number(!focus.absent) : undefined;
   const weight = (position: number): number =>
     (verdicts[position]?.doubt ?? -Infinity) +
@@ -102,6 +108,7 @@ export function hear(speech: Speech, prompt: Prompt): Hearing {
     phones: verdicts.filter((_, position) => !isGap(position)),
     gaps: verdicts.filter((_, position) => isGap(position)),
     timing: judge.timing,
+    misfit,
   };
 }
 

@@ -8,7 +8,7 @@ const SLOWEST = 1.9;
 /** The same around one native's recording. */
 const REFERENCE_SPREAD = 1.25;
 
-/** The specification's formula. */
+/** 150 points for each natural-log unit between a duration and the nearest right one. */
 const lengthFormula = (ratio: number): number => 100 - Math.min(100, Math.abs(Math.log(ratio)) * 150);
 
 /** The word's duration against the nearest that natives use. */

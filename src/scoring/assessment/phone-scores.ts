@@ -1,10 +1,10 @@
-import { logSumExp } from '../numbers';
+import { clamp, logSumExp } from '../numbers';
 import { isLong, withoutLength } from '../phonetics/inventory';
 import { soundOf } from '../phonetics/sounds';
 import { FRAME_MS } from '../signal/front-end';
 import type { Speech } from '../speech';
 import type { Fault, Focus, PhoneScore, Prompt } from '../types';
-import type { Hearing } from './hearing';
+import { type Hearing, NATIVE_MISFIT } from './hearing';
 import { scoreSegmentLength } from './length';
 import { passes, scoreOf } from './scale';
 import { NO_DOUBT } from './verdicts';
@@ -20,14 +20,21 @@ export interface JudgedPhone {
 }
 
 /** A learner who is attending to one sound is seldom helped by a doubtful remark on another. */
-const UNPRACTISED_ALLOWANCE = 1.5;
+const UNPRACTISED_ALLOWANCE = 2;
 const LENGTH_ALLOWANCE = 0.5;
 /** A substitute is named only when it holds this share of the doubt. */
 const NAMING_SHARE = 0.45;
-const ADDED_DOUBT = 1.5;
+
+const LONGEST_WORD = 8;
 
 const isPractised = (focus: Focus | undefined, index: number): boolean =>
   focus?.feature === 'sound' && index >= focus.index && index < focus.index + focus.count;
+
+/** A sentence shows how well its speaker speaks, and so how likely a doubtful sound is to be wrong. A word does not. */
+function sentenceAllowance({ phones, misfit }: Hearing): number {
+  const weight = clamp((phones.length - LONGEST_WORD) / 4, 0, 1);
+  return weight * (1 - 2 * Math.log(clamp(misfit / NATIVE_MISFIT, 0.3, 10)));
+}
 
 export function judgePhones(
   speech: Speech,
@@ -36,13 +43,12 @@ export function judgePhones(
 ): JudgedPhone[] {
   const addedAt = (gap: number): string | undefined => {
     const { doubt, heard } = hearing.gaps[gap];
-    const forbidden = focus?.absent && focus.index === gap;
-    return doubt > (forbidden ? 0 : ADDED_DOUBT) ? heard : undefined;
+    return passes(scoreOf(doubt)) ? undefined : heard;
   };
   return phones.map(({ ipa }, index) => {
     const verdict = hearing.phones[index];
     const practised = isPractised(focus, index);
-    const allowance = practised && !focus?.absent ? 0 : UNPRACTISED_ALLOWANCE;
+    const allowance = practised && !focus?.absent ? 0 : UNPRACTISED_ALLOWANCE + sentenceAllowance(hearing);
     const soundDoubt = verdict.doubt - allowance;
     const lengthDoubt = verdict.lengthDoubt - allowance - LENGTH_ALLOWANCE;
     const sound = scoreOf(soundDoubt);

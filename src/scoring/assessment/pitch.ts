@@ -21,6 +21,7 @@ export interface Prominence {
 /** Unless it is what the learner is practising, a stress or accent is given this benefit of the doubt. */
 const UNPRACTISED_ALLOWANCE = 2;
 const ALLOWANCE = 1;
+const WHISPERED_ACCENT_DOUBT = 1;
 
 function weighPlaces(
   scores: number[],
@@ -40,6 +41,8 @@ export function judgeProminence(
   const { calibration } = speech.model;
   const { phones, language, focus } = prompt;
   const allowance = focus?.feature === 'stress' || focus?.feature === 'accent' ? 0 : UNPRACTISED_ALLOWANCE;
+  // An accent is nothing but pitch, so a whisper cannot have it right.
+  if (focus?.feature === 'accent' && !track) return { doubt: WHISPERED_ACCENT_DOUBT };
   if (language === 'ja' && prompt.accentKnown && track && moraeOf(phones).length > 0) {
     const morae = moraeOf(phones);
     const candidates = accentCandidates(morae, timing, track);
@@ -65,6 +68,8 @@ export function judgeProminence(
   }
   return { doubt: NO_DOUBT };
 }
+
+const MELODY_HEIGHT = 0.85;
 
 const middleOf = ({ start, end }: Span): number => (start + end) / 2;
 
@@ -94,10 +99,12 @@ function nativePoints(
   const { spans } = timing;
   const morae = language === 'ja' ? moraeOf(phones) : [];
   if (morae.length > 0) {
-    return moraSpans(morae, timing).map((span, mora) => [
-      middleOf(span),
+    const heights = morae.map((_, mora) =>
       weigh(speech.model.calibration.melody, melodyFeatures(mora, morae.length, accentOf(morae))),
-    ]);
+    );
+    // Averaging many speakers flattens the melody, so it is stretched back to a speaker's range.
+    const stretch = MELODY_HEIGHT / Math.max(0.3, ...heights.map(Math.abs));
+    return moraSpans(morae, timing).map((span, mora) => [middleOf(span), stretch * heights[mora]]);
   }
   const reference = references.find(({ pitch }) => pitch);
   if (reference?.pitch) return referencePoints(reference.pitch, reference, spans);
@@ -112,7 +119,7 @@ function nativePoints(
 }
 
 /**
- * The specification's formula, over curves that span one unit. A word may fall or rise as the speaker likes,
+ * 200 points for each unit of mean difference, between curves that span one unit. A word may fall or rise as the speaker likes,
  * so the difference costs only as far as the stress or accent is in doubt.
  */
 export function scorePitch(

@@ -4,17 +4,17 @@ import { clamp } from '../numbers';
 export const PASS_SCORE = 70;
 export const PRAISE_SCORE = 85;
 
-/** Even odds is the pass mark. A score falls under 50 only when a mistake is some 20 times likelier than none. */
+/** Even odds is the pass mark, and a score falls under 50 when a mistake is some five times likelier than none. */
 const SCORE_BY_DOUBT = [
-  [-10, 100],
-  [-5, 96],
-  [-2.5, 89],
+  [-12, 100],
+  [-6, 97],
+  [-3, 91],
   [-1, 80],
   [0, 69.5],
-  [3, 50],
-  [6, 25],
-  [10, 8],
-  [16, 0],
+  [1.5, 50],
+  [4, 28],
+  [8, 10],
+  [14, 0],
 ];
 
 /** From the log odds of a mistake to 0–100. */

@@ -4,6 +4,8 @@ import { clamp, mean } from '../numbers';
 import type { Speech } from '../speech';
 import type { Reference } from '../types';
 import type { Timing } from './durations';
+import { type Hearing, NATIVE_MISFIT } from './hearing';
+import { scoreOf } from './scale';
 
 export const MAX_REFERENCES = 3;
 
@@ -43,23 +45,34 @@ export function referenceDistance(speech: Speech, timing: Timing, references: re
   );
 }
 
-/** The frame distance that natives stay under, and the points lost for each unit beyond it. */
-const NATIVE_DISTANCE = 0.2;
-const DISTANCE_POINTS = 60;
+/** What natives stay under, and the points lost for each unit beyond it. */
+const DISTANCE = { native: 0.25, points: 30 };
+const MISFIT = { native: NATIVE_MISFIT, points: 1.2 };
+const GAP_LOSS = { native: 6, points: 0.9 };
 const PRACTISED_WEIGHT = 0.6;
+/** In a take of more phones than this, each one counts for less. */
+const WORD_PHONES = 5;
 
-/** The specification's formula, with `d` made of the frame distance and the phones' scores. */
+const beyond = (value: number, { native, points }: typeof DISTANCE): number =>
+  points * Math.max(0, value - native);
+
+/** 100 − 4·(d − 5), with `d` made of the frame distance, the phones' scores, and sound that belongs to no phone. */
 export function scoreSound(
   distance: number,
+  { gaps, misfit }: Hearing,
   phoneScores: number[],
   practisedScore: number | undefined,
 ): number {
   // The root mean square lets one bad phone show in a short word.
-  const wordLoss = Math.sqrt(mean(phoneScores.map((score) => (100 - score) ** 2)));
+  const wordLoss = Math.sqrt(
+    mean(phoneScores.map((score) => (100 - score) ** 2)) * Math.min(1, WORD_PHONES / phoneScores.length),
+  );
   const phoneLoss =
     practisedScore === undefined
       ? wordLoss
       : PRACTISED_WEIGHT * (100 - practisedScore) + (1 - PRACTISED_WEIGHT) * wordLoss;
-  const d = 5 + (phoneLoss + DISTANCE_POINTS * Math.max(0, distance - NATIVE_DISTANCE)) / 4;
+  const gapLoss = mean(gaps.map(({ doubt }) => 100 - scoreOf(doubt)));
+  const d =
+    5 + (phoneLoss + beyond(distance, DISTANCE) + beyond(misfit, MISFIT) + beyond(gapLoss, GAP_LOSS)) / 4;
   return clamp(100 - 4 * (d - 5), 0, 100);
 }

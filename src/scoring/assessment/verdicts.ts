@@ -1,9 +1,9 @@
 import type { Alignment } from '../alignment/alignment';
 import { weigh } from '../model/calibration';
 import { indexOfLargest, logSumExp } from '../numbers';
-import { isLong, isVowel, withoutLength } from '../phonetics/inventory';
+import { isLong, withoutLength } from '../phonetics/inventory';
 import type { Timing } from './durations';
-import { hasTwoLengths, lengthFeatures, likeness, readingsAt, readingsOf } from './evidence';
+import { foreignLead, hasTwoLengths, lengthCounts, lengthFeatures, readingsAt, readingsOf } from './evidence';
 
 /** A doubt is the natural log of the odds that something was said wrongly. */
 export interface Verdict {
@@ -18,13 +18,18 @@ export interface Verdict {
 export const NO_DOUBT = -12;
 
 /** How much less likely than the right sound each kind of mistake is held to be, before listening. */
-const LOG_PRIORS = { common: -0.7, dropped: -2, other: -2, added: -4, foreign: -4 };
+const LOG_PRIORS = { common: -1.9, other: -3.2, dropped: -3.2, added: -2.8 };
 /** Turns a difference in cosine into log odds. */
-const FOREIGN_SCALE = 12;
+const FOREIGN_SCALE = 25;
+
+interface Rival {
+  sound: string;
+  score: number;
+}
 
 const CLEAR: Verdict = { doubt: NO_DOUBT, heard: '', share: 0, lengthDoubt: NO_DOUBT };
 
-function verdictFrom(right: number, rivals: { sound: string; score: number }[]): Verdict {
+function verdictFrom(right: number, rivals: Rival[]): Verdict {
   if (rivals.length === 0) return CLEAR;
   const scores = rivals.map(({ score }) => score);
   const wrong = logSumExp(scores);
@@ -32,63 +37,59 @@ function verdictFrom(right: number, rivals: { sound: string; score: number }[]):
   return { ...CLEAR, doubt: wrong - right, heard: best.sound, share: Math.exp(best.score - wrong) };
 }
 
+/** A quality that is only ever long, as German eː, is written so. */
+function soundFor({ speech }: Alignment, quality: string): string {
+  const { sounds } = speech.model.languages[speech.language];
+  return !sounds.includes(quality) && sounds.includes(`${quality}ː`) ? `${quality}ː` : quality;
+}
+
+/** The language's own outputs know no foreign sound, so the embedding sets each against the best that they found. */
+function foreignRivals(alignment: Alignment, slot: number, found: Rival): Rival[] {
+  const { speech, slots } = alignment;
+  const { sounds } = slots[slot];
+  const nativeLeads = speech.model.calibration.languages[speech.language].foreignLeads[sounds[0]] ?? {};
+  return Object.entries(nativeLeads).map(([sound, nativeLead]) => ({
+    sound,
+    score:
+      found.score +
+      FOREIGN_SCALE * (foreignLead(alignment, slot, sound, [...sounds, found.sound]) - nativeLead),
+  }));
+}
+
 /** Weighs the sounds that are accepted in a slot against everything else that could have been said there. */
 export function judgeSlot(alignment: Alignment, timing: Timing, slot: number): Verdict {
-  const { model, language } = alignment.speech;
-  const { calibration } = model;
-  const { sounds, qualities } = model.languages[language];
+  const { speech } = alignment;
+  const { calibration } = speech.model;
   const { index, sounds: accepted, optional } = alignment.slots[slot];
   if (accepted.length === 0) return CLEAR;
   const [asked] = accepted;
   const own = [...accepted.map(withoutLength), ...(optional ? [''] : [])];
-  const common = (calibration.languages[language].confusions[asked] ?? []).map(withoutLength);
+  const common = (calibration.languages[speech.language].confusions[asked] ?? []).map(withoutLength);
+  const priorOf = (sound: string): number =>
+    LOG_PRIORS[common.includes(sound) ? 'common' : sound ? 'other' : 'dropped'];
 
   const readings = readingsAt(alignment, timing, slot).map(({ quality, features }) => ({
     sound: quality,
     score: weigh(calibration.sound, features),
   }));
   const right = logSumExp(readings.filter(({ sound }) => own.includes(sound)).map(({ score }) => score));
-  const rivals = readings
-    .filter(({ sound }) => !own.includes(sound))
-    .map(({ sound, score }) => ({
-      sound,
-      score: score + LOG_PRIORS[common.includes(sound) ? 'common' : sound ? 'other' : 'dropped'],
-    }));
-  const { start, end } = alignment.spans[slot];
-  const foreign = end > start ? common.filter((sound) => sound && !qualities.includes(sound)) : [];
-  if (foreign.length > 0) {
-    // The language's own outputs know no foreign sound, so the embedding sets it against the best that they found.
-    const found = readings[indexOfLargest(readings.map(({ score }) => score))];
-    const native = Math.max(
-      ...[...own, found.sound].filter(Boolean).map((sound) => likeness(alignment, slot, sound)),
-    );
-    for (const sound of foreign) {
-      const lead = FOREIGN_SCALE * (likeness(alignment, slot, sound) - native);
-      rivals.push({ sound, score: found.score + lead + LOG_PRIORS.foreign });
-    }
-  }
+  const verdict = verdictFrom(right, [
+    ...readings
+      .filter(({ sound }) => !own.includes(sound))
+      .map(({ sound, score }) => ({ sound, score: score + priorOf(sound) })),
+    ...foreignRivals(alignment, slot, readings[indexOfLargest(readings.map(({ score }) => score))]),
+  ]);
 
   const place = timing.places[index];
   const longOdds = (quality: string): number =>
     weigh(calibration.long, lengthFeatures(alignment, timing, slot, quality));
-  const verdict = verdictFrom(right, rivals);
-  const quality = withoutLength(asked);
-  const twin = isLong(asked) ? quality : `${quality}ː`;
-  // German ɛ and ɛː aside, which many natives do not tell apart by length.
-  const lengthCounts =
-    hasTwoLengths(alignment.speech, place, quality) && !accepted.includes(twin) && quality !== 'ɛ';
-  let { heard } = verdict;
-  if (
-    hasTwoLengths(alignment.speech, place, heard)
-      ? longOdds(heard) > 0
-      : isVowel(heard) && !sounds.includes(heard)
-  ) {
-    if (sounds.includes(`${heard}ː`)) heard += 'ː';
-  }
+  const heardLong = hasTwoLengths(speech, place, verdict.heard) && longOdds(verdict.heard) > 0;
   return {
     ...verdict,
-    heard,
-    lengthDoubt: lengthCounts ? longOdds(quality) * (isLong(asked) ? -1 : 1) : NO_DOUBT,
+    heard: heardLong ? `${verdict.heard}ː` : soundFor(alignment, verdict.heard),
+    lengthDoubt: lengthCounts(speech, place, accepted)
+      ? longOdds(own[0]) * (isLong(asked) ? -1 : 1)
+      : NO_DOUBT,
   };
 }
 
@@ -103,6 +104,5 @@ export function judgeGap(alignment: Alignment, gap: number): Verdict {
   }));
   const [nothing, ...rivals] = readings;
   const verdict = verdictFrom(nothing.score, rivals);
-  const { sounds } = speech.model.languages[speech.language];
-  return { ...verdict, heard: sounds.includes(verdict.heard) ? verdict.heard : `${verdict.heard}ː` };
+  return { ...verdict, heard: soundFor(alignment, verdict.heard) };
 }

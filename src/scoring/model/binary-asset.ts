@@ -21,11 +21,11 @@ export function readAsset<Schema extends z.ZodType>(
   schema: Schema,
   name: string,
 ): Result<z.output<Schema>, string> {
-  return Result.fromThrowable(
-    () => decode(bytes, { maxArrayLength: bytes.length, maxMapLength: bytes.length }),
-    () => `the ${name} file is damaged`,
-  )().andThen((document) => {
-    const parsed = schema.safeParse(document);
-    return parsed.success ? ok(parsed.data) : err(`the ${name} file is damaged or of another version`);
+  const document = Result.fromThrowable(decode<undefined>)(bytes, {
+    maxArrayLength: bytes.length,
+    maxMapLength: bytes.length,
   });
+  if (document.isErr()) return err(`the ${name} file is damaged`);
+  const parsed = schema.safeParse(document.value);
+  return parsed.success ? ok(parsed.data) : err(`the ${name} file is damaged or of another version`);
 }

@@ -29,6 +29,8 @@ export const calibrationSchema = z.object({
       duration: weightsSchema,
       /** For each sound, what learners tend to say instead, in this language or another. */
       confusions: z.record(z.string(), z.array(z.string())),
+      /** For each sound, its foreign confusions, with the most that natives seem like them. */
+      foreignLeads: z.record(z.string(), weightsSchema),
     }),
   ),
 });

@@ -14,7 +14,7 @@ export interface Phone {
   accent?: true;
 }
 
-export const MAX_TRANSCRIPTION_LENGTH = 2000;
+const MAX_TRANSCRIPTION_LENGTH = 2000;
 
 const KEYBOARD_FORMS: Record<string, string> = {
   g: 'ɡ',

@@ -1,4 +1,4 @@
-import { passes, PRAISE_SCORE } from '../assessment/scale';
+import { PRAISE_SCORE } from '../assessment/scale';
 import { isVowel } from '../phonetics/inventory';
 import type { Assessment, Fault, PhoneScore, ScoreComponent, Tip, TipRule } from '../types';
 import { GENERIC } from './generic-rules';
@@ -149,9 +149,11 @@ export function adviceForPhone(
   rules: readonly TipRule[],
 ): Tip {
   const book = new RuleBook(rules, null);
-  const fault = faults.find((candidate) => 'index' in candidate && candidate.index === index);
+  const fault = faults.find(
+    (found) => found.kind === 'other-word' || ('index' in found && found.index === index),
+  );
   if (fault) return tipFor(fault, phones, book);
-  const { score } = phones[index];
-  if (!passes(score)) return soundTip(phones[index], index, book);
-  return score < PRAISE_SCORE ? nearlyTip(phones, index, book) : tipOf(GENERIC.good, undefined, index);
+  return phones[index].score < PRAISE_SCORE
+    ? nearlyTip(phones, index, book)
+    : tipOf(GENERIC.good, undefined, index);
 }

@@ -7,7 +7,7 @@ import { type Dictionary, readAccents, readCmudict, readWikipron } from './dicti
 import { espeakTranscriptions } from './espeak';
 import { kanaToPhones } from './kana';
 
-export interface SpokenWord {
+interface SpokenWord {
   text: string;
   /** How it may have been said, likeliest first. */
   variants: Phone[][];
