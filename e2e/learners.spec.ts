@@ -44,6 +44,18 @@ test('an exam candidate goes from a word to its drill', async ({ page, app }) =>
   await expect(app.text('Which word did you hear?')).toBeVisible();
 });
 
+test('an exam candidate can reach every word that a search finds', async ({ page, app }) => {
+  const field = page.getByLabel('Symbol, word, spelling or kana');
+  const rows = page.getByTestId(/^example-/);
+  await page.goto('/search?language=en');
+  await field.fill('th');
+  await expect(rows).toHaveCount(8);
+  await app.button('Show more words').click();
+  await expect(rows.nth(8)).toBeVisible();
+  await field.fill('s');
+  await expect(rows).toHaveCount(8);
+});
+
 test('someone who has long practised without a sound check is not told to start', async ({ page, app }) => {
   await startWith(
     page,

@@ -5,15 +5,12 @@ export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(true, false) && children;
 }
 
-/** About as many rows as a phone shows at once. */
-const FIRST_ROWS = 8;
-
-/** A long list whose first rows do not wait for the others. */
-export function LongList({ children }: { children: ReactNode[] }): ReactNode {
+/** A long list whose `first` items, about a screenful, do not wait for the others. */
+export function LongList({ first, children }: { first: number; children: ReactNode[] }): ReactNode {
   return (
     <>
-      {children.slice(0, FIRST_ROWS)}
-      <BelowTheFold>{children.slice(FIRST_ROWS)}</BelowTheFold>
+      {children.slice(0, first)}
+      <BelowTheFold>{children.slice(first)}</BelowTheFold>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Colours, Row, Section, space, Text, useStyles } from '@/ui';
+import { type Colours, LongList, Row, Section, space, Text, useStyles } from '@/ui';
 
 import { type BestScores, ChartCell } from './chart-cell';
 import { kanaBlocks } from './kana-layout';
@@ -11,21 +11,28 @@ export function KanaTable({ bestScores }: { bestScores: BestScores }): ReactElem
   return (
     <View>
       <Text variant="gloss">Each kana opens its first sound. Figures are your best scores.</Text>
-      {kanaBlocks().map(({ title, rows }) => (
-        <Section key={title} title={title}>
-          {rows.map((row, index) => (
-            <Row key={index} align="stretch" style={styles.row}>
-              {row.map((cell, column) => (
-                <View key={column} style={styles.cell}>
-                  {cell && (
-                    <ChartCell symbol={cell.symbol} kana={cell} bestScores={bestScores} style={styles.kana} />
-                  )}
-                </View>
-              ))}
-            </Row>
-          ))}
-        </Section>
-      ))}
+      <LongList first={1}>
+        {kanaBlocks().map(({ title, rows }) => (
+          <Section key={title} title={title}>
+            {rows.map((row, index) => (
+              <Row key={index} align="stretch" style={styles.row}>
+                {row.map((cell, column) => (
+                  <View key={column} style={styles.cell}>
+                    {cell && (
+                      <ChartCell
+                        symbol={cell.symbol}
+                        kana={cell}
+                        bestScores={bestScores}
+                        style={styles.kana}
+                      />
+                    )}
+                  </View>
+                ))}
+              </Row>
+            ))}
+          </Section>
+        ))}
+      </LongList>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { LANGUAGES, symbolById } from '@/catalogue';
 import { openLanguage, openReview } from '@/features/routes';
 import { LANGUAGE_NAMES } from '@/scoring';
 import { type LanguageFilter, reviewOrder, useFavourites } from '@/storage';
-import { Button, EmptyState, Screen, Section, Segments, useFontScale } from '@/ui';
+import { Button, EmptyState, LongList, Screen, Section, Segments, useFontScale } from '@/ui';
 
 import { FavouriteEntry } from './favourite-entry';
 
@@ -63,7 +63,7 @@ export function FavouritesScreen(): ReactElement {
         return (
           entries.length > 0 && (
             <Section key={code} title={name}>
-              {entries}
+              <LongList first={6}>{entries}</LongList>
             </Section>
           )
         );

@@ -29,7 +29,7 @@ function Contrasts({ language }: { language: LanguageCode }): ReactElement {
     group(catalogueOf(language).contrasts, headingOf),
     ([heading, contrasts]) => (
       <Section key={heading} title={heading}>
-        <LongList>
+        <LongList first={8}>
           {contrasts.map((contrast) => (
             <ContrastEntry key={contrast.id} contrast={contrast} stats={stats} />
           ))}

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { ContrastEntry } from '@/features/pairs/contrast-entry';
 import { useSpeech } from '@/features/playback';
 import { SymbolEntry } from '@/features/symbols';
-import { ExampleEntry } from '@/features/symbols/example-entry';
 import { LANGUAGE_CODES, LANGUAGE_NAMES, type LanguageCode } from '@/scoring';
 import { useLanguageStats } from '@/storage';
-import { announce, EmptyState, LongList, Section, Text } from '@/ui';
+import { announce, EmptyState, Section, Text } from '@/ui';
 
+import { FoundWords } from './found-words';
 import { prepareSearch, search, type SearchResults } from './search';
 
-const MAX_WORDS = 25;
 const PREPARE_AFTER_MS = 100;
 /** A screen reader should hear the count once typing pauses, not at every key. */
 const ANNOUNCE_AFTER_MS = 800;
@@ -83,22 +82,7 @@ export function SearchResultList({ query, language, onLanguage }: SearchResultLi
           ))}
         </Section>
       )}
-      {examples.length > 0 && (
-        <Section
-          title="Words"
-          action={
-            examples.length > MAX_WORDS && (
-              <Text variant="gloss">{`first ${MAX_WORDS} of ${examples.length}`}</Text>
-            )
-          }
-        >
-          <LongList>
-            {examples.slice(0, MAX_WORDS).map((example) => (
-              <ExampleEntry key={example.id} example={example} speech={speech} />
-            ))}
-          </LongList>
-        </Section>
-      )}
+      {examples.length > 0 && <FoundWords examples={examples} speech={speech} />}
       {pairs.length > 0 && (
         <Section title="Minimal pairs">
           {pairs.map(({ contrast, pair }) => (
