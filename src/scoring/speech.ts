@@ -34,10 +34,9 @@ export interface Speech {
 const TRIM_DB = -40;
 const MARGIN_FRAMES = 10;
 const MIN_SPEECH_FRAMES = 4;
-/** Every word has a vowel; humming, sneezes and most noise have nothing that the model takes for one. */
-const MIN_VOWEL_FRAMES = 1;
-/** The least share of a take's energy that must lie in its speech. */
-const MIN_SPEECH_ENERGY = 0.15;
+
+/** How far, in logits, speech must lead silence in the take's loud frames. Speech leads by about 9. */
+const MIN_SPEECH_LEAD = 1.8;
 /** A take that opens this loud, with speech this soon, was begun before the microphone opened. */
 const UNDER_WAY_DB = -20;
 const UNDER_WAY_FRAMES = 5;
@@ -79,14 +78,16 @@ export function findSpeech(
 
   const classes = bestClasses(outputs, width, frameStart, embeddingStart - frameStart);
   const spoken = classes.flatMap((best, frame) => (best > 0 && levelDb[frame] > TRIM_DB ? [frame] : []));
-  const vowels = spoken.filter((frame) => isVowel(qualities[(classes[frame] - 1) >> 1]));
-  const energy = sum(spoken.map((frame) => power[frame])) / sum(power);
-  if (spoken.length < MIN_SPEECH_FRAMES || vowels.length < MIN_VOWEL_FRAMES || energy < MIN_SPEECH_ENERGY) {
-    return err('not-speech');
-  }
+  const hasVowel = spoken.some((frame) => isVowel(qualities[(classes[frame] - 1) >> 1]));
+  const leadAt = (frame: number): number =>
+    outputs[frame * width + frameStart + classes[frame]] - outputs[frame * width + frameStart];
+  if (spoken.length < MIN_SPEECH_FRAMES || !hasVowel) return err('not-speech');
 
   const firstFrame = Math.max(0, spoken[0] - MARGIN_FRAMES);
   const end = Math.min(power.length, spoken[spoken.length - 1] + 1 + MARGIN_FRAMES);
+  const lead = sum(spoken.map((frame) => power[frame] * leadAt(frame))) / sum(power.slice(firstFrame, end));
+  if (lead < MIN_SPEECH_LEAD) return err('not-speech');
+
   const frameCount = end - firstFrame;
   const columns = Array.from({ length: embeddingStart + EMBEDDING_SIZE + 1 }, (_, index) => {
     const column = new Float32Array(frameCount);

@@ -21,6 +21,9 @@ const CLEARLY_WRONG = 50;
 const OTHER_WORD_SOUND = 40;
 const OTHER_WORD_SHARE = 0.4;
 
+/** A take with any fault gets no praise. Under that ceiling, a better take still scores more. */
+const FAULT_SLOPE = 0.45;
+
 const isAboutPitch = ({ focus }: Prompt): boolean =>
   focus?.feature === 'stress' || focus?.feature === 'accent';
 
@@ -94,12 +97,14 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
   if (!isOtherWord && !track) faults.push({ kind: 'whispered' });
   if (!isOtherWord && !passes(wordLength.score)) faults.push({ kind: wordLength.slow ? 'slow' : 'fast' });
 
-  const weighted = WEIGHTS.sound * sound + WEIGHTS.length * length + WEIGHTS.pitch * (pitch ?? 0);
+  const weighted =
+    (WEIGHTS.sound * sound + WEIGHTS.length * length + WEIGHTS.pitch * (pitch ?? 0)) /
+    (pitch === null ? 1 - WEIGHTS.pitch : 1);
   const practised = practisedScore(prompt, hearing, phones, prominence);
   const total = Math.min(
-    weighted / (pitch === null ? 1 - WEIGHTS.pitch : 1),
+    weighted,
     practised === undefined ? 100 : capFor(practised),
-    faults.length > 0 ? PRAISE_SCORE - 1 : 100,
+    faults.length > 0 ? PRAISE_SCORE - 1 - (100 - weighted) * FAULT_SLOPE : 100,
   );
   return {
     total: Math.round(total),

@@ -18,7 +18,7 @@ export interface Verdict {
 export const NO_DOUBT = -12;
 
 /** How much less likely than the right sound each kind of mistake is held to be, before listening. */
-const LOG_PRIORS = { common: -1.9, other: -3.2, dropped: -3.2, added: -2.8 };
+const LOG_PRIORS = { common: -1.9, other: -3.2, dropped: -3.2, added: -2.8, addedLast: -2 };
 /** Turns a difference in cosine into log odds. */
 const FOREIGN_SCALE = 25;
 
@@ -100,7 +100,9 @@ export function judgeGap(alignment: Alignment, gap: number): Verdict {
   const additions = alignment.additions(gap).filter(({ quality }) => !beside.includes(quality));
   const readings = readingsOf([alignment.fit, ...additions], ['']).map(({ quality, features }) => ({
     sound: quality,
-    score: weigh(speech.model.calibration.sound, features) + (quality ? LOG_PRIORS.added : 0),
+    score:
+      weigh(speech.model.calibration.sound, features) +
+      (quality ? LOG_PRIORS[gap === slots.length ? 'addedLast' : 'added'] : 0),
   }));
   const [nothing, ...rivals] = readings;
   const verdict = verdictFrom(nothing.score, rivals);
