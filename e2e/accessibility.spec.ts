@@ -101,7 +101,8 @@ for (const scale of [1, 2]) {
 test('a tablet keeps the page in a readable column', async ({ app, page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await page.goto('/symbol/en.ih');
-  expect(await app.button('Practise').boundingBox()).toMatchObject({ x: 250, width: 680 });
+  // Between the arrows to the symbols before and after, which fill the 680 px column with it.
+  expect(await app.button('Practise').boundingBox()).toMatchObject({ x: 302, width: 576 });
 });
 
 test('the keyboard alone goes from Learn to a score and on to the next word', async ({

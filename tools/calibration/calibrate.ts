@@ -31,8 +31,7 @@ const FAMILIAR_CLIPS = 200;
 /** Accent is read from pitch, which the network does not see, so a familiar voice serves as well as a stranger. */
 const ACCENT_CLIPS = 2200;
 
-/** A weight of one sound alone rests on a voice or two, so it is held close to zero. */
-const penalty = (name: string): number => (name.includes('/') ? 40 : 0.5);
+const penalty = (): number => 0.5;
 
 function fitDurations(clips: SpokenClip[]): Weights {
   const examples = clips.flatMap(({ speech, phones }) => {
@@ -69,7 +68,7 @@ function soundAndLengthChoices(
     if (!isPhone || optional) return;
     const readings = readingsAt(alignment, timing, slot).filter(({ quality }) => quality);
     const own = sounds.map(withoutLength);
-    // Common sounds are right more often here. The scorer has no such feature, so no sound's own weight learns that.
+    // Common sounds are right more often here. The scorer has no such feature: it keeps that out of the other weights.
     const options = readings.map(({ quality, features }) => ({
       ...features,
       frequency: logFrequency(speech.language, quality),
@@ -152,7 +151,7 @@ export async function calibrate(corpus: string, trained: TrainedModel): Promise<
     ...sampleVoices(words.filter(isSetAside), STRANGER_CLIPS),
     ...sampleVoices(familiar, FAMILIAR_CLIPS),
     ...sampleVoices(
-      words.filter((clip) => clip.language === 'ja' && isModelVoice(clip)),
+      words.filter((clip) => clip.language === 'ja'),
       ACCENT_CLIPS / 2,
     ),
   ]);

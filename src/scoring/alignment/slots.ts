@@ -17,7 +17,7 @@ export interface Slot {
 const ALIKE: Record<LanguageCode, Record<string, string[]>> = {
   en: { ʌ: ['ə'], ə: ['ʌ'], ɝ: ['ɚ'], ɚ: ['ɝ'] },
   fr: { ɲ: ['n'], ø: ['ə'], œ: ['ə'] },
-  de: { ɐ: ['ɐ̯'], ɐ̯: ['ɐ'], eː: ['ɛː'] },
+  de: { ɐ: ['ɐ̯'], ɐ̯: ['ɐ'] },
   ja: {},
 };
 
@@ -32,6 +32,7 @@ const ENGLISH_BEFORE_R: Record<string, string[]> = {
 
 function alikeHere({ sound, after, phone, phones, sounds }: Place, language: LanguageCode): string[] {
   if (language === 'ja') return after === 'i' && /^[kɡpbmɾ]$/.test(sound) ? [`${sound}ʲ`] : [];
+  if (language === 'de') return sound === 'eː' && after === 'ɐ̯' ? ['ɛː'] : [];
   if (language !== 'en') return [];
   if (after === 'ɹ') return ENGLISH_BEFORE_R[sound] ?? [];
   if (sound === 'ɑ') return ['ɔ'];

@@ -54,8 +54,8 @@ function practisedScore(
 /** The highest total that a take may have, given the score of what was practised. It falls with that score. */
 const capFor = (score: number): number =>
   passes(score)
-    ? PASS_SCORE + (score - PASS_SCORE) * 1.25 + 0.5
-    : PASS_SCORE - 1 - (PASS_SCORE - 1 - score) * 0.4;
+    ? PASS_SCORE + (score - PASS_SCORE) * 1.1 + 0.5
+    : PASS_SCORE - 1 - (PASS_SCORE - 1 - score) * 0.55;
 
 /** What was practised comes first, then the worst. */
 function faultsOf(prompt: Prompt, phones: JudgedPhone[], { doubt, fault }: Prominence): Fault[] {

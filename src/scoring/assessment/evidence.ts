@@ -59,7 +59,6 @@ export function readingsAt(alignment: Alignment, timing: Timing, slot: number): 
     .filter(({ quality }) => own.includes(quality) || !neighbours.includes(quality));
   const readings = readingsOf(fits, own);
   for (const { quality, features } of readings) {
-    if (quality) features[`${speech.language} /${quality}/`] = 1;
     if (isVowel(quality)) features['odd duration'] = oddness(timing, index, quality, speech);
   }
   return readings;
