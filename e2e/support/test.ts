@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import { serveWebApp, type WebServer } from '../../tools/web/server';
 import { App } from './app';
 import { installMicrophoneWatcher, Microphone } from './microphone';
@@ -16,6 +16,14 @@ const QUIET_BROWSER = [
   '--disable-component-update',
   '--disable-sync',
 ];
+
+/** Waits, for three seconds at most, until the page would let itself be closed without a warning. */
+const untilSaved = (page: Page) =>
+  page.evaluate(async () => {
+    const mayClose = () => dispatchEvent(new Event('beforeunload', { cancelable: true }));
+    for (let tries = 0; tries < 100 && !mayClose(); tries++)
+      await new Promise((done) => setTimeout(done, 30));
+  });
 
 interface TestFixtures {
   /** The device's voices: `test.use({ voices: { installed: [] } })`. */
@@ -68,6 +76,13 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await context.addInitScript(installSpeechStandIn, voices.installed);
     await context.addInitScript(installMicrophoneWatcher);
     await provide(context);
+  },
+  // Playwright leaves a page whatever it warns of, so a load straight after a touch would race with its save.
+  page: async ({ page }, provide) => {
+    const [goto, reload] = [page.goto.bind(page), page.reload.bind(page)];
+    page.goto = (...args) => untilSaved(page).then(() => goto(...args));
+    page.reload = (...args) => untilSaved(page).then(() => reload(...args));
+    await provide(page);
   },
   speech: ({ page }, provide) => provide(new Speech(page)),
   microphone: async ({ page, microphoneFile }, provide) => {
