@@ -58,6 +58,20 @@ test.describe('nothing is lost', () => {
     await (await warning).dismiss();
   });
 
+  test('a tab warns before closing while a favourite is still being saved', async ({ app, page }) => {
+    await page.goto('/symbol/en.ih');
+    await expect(app.button('Favourite')).toBeVisible();
+    await page.evaluate(
+      () => void navigator.locks.request('phonetic-trainer', () => new Promise(() => undefined)),
+    );
+    await app.button('Favourite').click();
+
+    const warning = page.waitForEvent('dialog');
+    await page.close({ runBeforeUnload: true });
+    expect((await warning).type()).toBe('beforeunload');
+    await (await warning).dismiss();
+  });
+
   test('a load that fails overwrites nothing, is reported, and can be retried', async ({ page }) => {
     await startWith(page, scored(80), { favourites: ['en.ih'] });
     const before = await storedRows(page);

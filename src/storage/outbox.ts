@@ -23,8 +23,12 @@ export class Outbox {
 
   /** Saves with the audio; failing that, without it; failing that, later. */
   save(addition: AttemptWithAudio): StorageResult<void> {
+    return this.counted(this.saveNow(addition));
+  }
+
+  /** Until it ends, closing the app would lose something. */
+  private counted(saving: StorageResult<void>): StorageResult<void> {
     this.savesUnderWay++;
-    const saving = this.saveNow(addition);
     void saving.then(() => this.savesUnderWay--);
     return saving;
   }
@@ -49,6 +53,12 @@ export class Outbox {
   }
 
   flush(): StorageResult<void> {
+    const isNeeded = !this.isEmpty;
+    const flushing = this.flushNow();
+    return isNeeded ? this.counted(flushing) : flushing;
+  }
+
+  private flushNow(): StorageResult<void> {
     const { connection, attempts } = this;
     return connection
       .run(async (draft) => {

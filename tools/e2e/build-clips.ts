@@ -11,13 +11,10 @@ import { clipOf, CLIPS_FOLDER } from './clips';
 const WORDS_PER_MINUTE = '135';
 const SILENCE = 1e-3;
 
-// The scorer hears eSpeak's American ɪ as i in this word. Its Scottish one is more open.
-const OTHER_VOICES: Record<string, string> = { 'en.ship': 'en-gb-scotland' };
-
 async function buildClip(wordId: string): Promise<void> {
   const word = wordById(wordId) ?? program.error(`The catalogue has no word "${wordId}".`);
   const path = clipOf(wordId);
-  const voice = OTHER_VOICES[wordId] ?? ESPEAK_VOICES[word.languageCode];
+  const voice = ESPEAK_VOICES[word.languageCode];
   const options = ['-v', voice, '-s', WORDS_PER_MINUTE, '-a', '70', '-w', path];
   execFileSync('espeak-ng', options, { input: word.reading ?? word.text });
   const samples = await readClip(path);
