@@ -2,6 +2,7 @@ import type { Word } from '@/catalogue';
 import { PASS_SCORE, type Phone, type Reference } from '@/scoring';
 import { alignWord } from '@/scoring/assessment/hearing';
 import { assessSpeech } from '@/scoring/assessment/assess';
+import { mean } from '@/scoring/numbers';
 import { referenceOf } from '@/scoring/references';
 import { FRAME_MS } from '@/scoring/signal/front-end';
 import { sliceSpeech } from '@/scoring/speech';
@@ -59,7 +60,7 @@ export function cutReference(spoken: SpokenClip, word: Word): Cut | undefined {
     references: [],
   });
   const scores = phones.map(({ score }) => score);
-  const fit = scores.reduce((total, score) => total + score) / scores.length;
+  const fit = mean(scores);
   if (!reference || fit < PASS_SCORE || Math.min(...scores) < LEAST_PHONE_SCORE) return undefined;
 
   const fromPhrase = before.length + after.length > 0;

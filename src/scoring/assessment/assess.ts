@@ -6,7 +6,7 @@ import type { Assessment, Fault, Prompt, Refusal } from '../types';
 import { hear, type Hearing } from './hearing';
 import { scoreWordLength } from './length';
 import { type JudgedPhone, judgePhones } from './phone-scores';
-import { judgeProminence, type Prominence, scorePitch } from './pitch';
+import { isAboutPitch, judgeProminence, type Prominence, scorePitch } from './pitch';
 import { PitchTrack } from './pitch-track';
 import { PASS_SCORE, passes, PRAISE_SCORE, scoreOf } from './scale';
 import { referenceDistance, scoreSound } from './sound';
@@ -23,9 +23,6 @@ const OTHER_WORD_SHARE = 0.4;
 
 /** A take with any fault gets no praise. Under that ceiling, a better take still scores more. */
 const FAULT_SLOPE = 0.45;
-
-const isAboutPitch = ({ focus }: Prompt): boolean =>
-  focus?.feature === 'stress' || focus?.feature === 'accent';
 
 /** The lowest score among the sounds being practised, or of the place where one must be absent. */
 function practisedSounds(

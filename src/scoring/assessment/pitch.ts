@@ -23,6 +23,9 @@ const UNPRACTISED_ALLOWANCE = 2;
 const ALLOWANCE = 1;
 const WHISPERED_ACCENT_DOUBT = 1;
 
+export const isAboutPitch = ({ focus }: Prompt): boolean =>
+  focus?.feature === 'stress' || focus?.feature === 'accent';
+
 function weighPlaces(
   scores: number[],
   isRight: (candidate: number) => boolean,
@@ -40,11 +43,11 @@ export function judgeProminence(
 ): Prominence {
   const { calibration } = speech.model;
   const { phones, language, focus } = prompt;
-  const allowance = focus?.feature === 'stress' || focus?.feature === 'accent' ? 0 : UNPRACTISED_ALLOWANCE;
+  const allowance = isAboutPitch(prompt) ? 0 : UNPRACTISED_ALLOWANCE;
   // An accent is nothing but pitch, so a whisper cannot have it right.
   if (focus?.feature === 'accent' && !track) return { doubt: WHISPERED_ACCENT_DOUBT };
-  if (language === 'ja' && prompt.accentKnown && track && moraeOf(phones).length > 0) {
-    const morae = moraeOf(phones);
+  const morae = language === 'ja' && prompt.accentKnown ? moraeOf(phones) : [];
+  if (track && morae.length > 0) {
     const candidates = accentCandidates(morae, timing, track);
     const scores = candidates.map(({ features }) => weigh(calibration.accent, features));
     const { doubt, heard } = weighPlaces(
