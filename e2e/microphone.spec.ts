@@ -261,6 +261,29 @@ test('speech that is still playing stops before the take', async ({ app, microph
   await expect(app.button('Listen')).toBeDisabled();
 });
 
+test('a finished take leaves no audio context in memory', async ({ app, microphone, page, context }) => {
+  const made = await page.evaluateHandle(() => {
+    const contexts: WeakRef<AudioContext>[] = [];
+    window.AudioContext = class extends AudioContext {
+      constructor() {
+        super();
+        contexts.push(new WeakRef(this));
+      }
+    };
+    return contexts;
+  });
+  await microphone.say(SHEEP);
+  await app.total();
+
+  const session = await context.newCDPSession(page);
+  const stillAlive = async () => {
+    await page.evaluate(() => (window.microphoneTracks = []));
+    await session.send('HeapProfiler.collectGarbage');
+    return made.evaluate((contexts) => contexts.map((each) => each.deref() !== undefined));
+  };
+  await expect.poll(stillAlive).toEqual([false]);
+});
+
 test.describe('with a recorder that starts 300 ms late', () => {
   test('a word spoken at the cue keeps its first consonant', async ({ app, microphone, page }) => {
     await speakInPage(page, await readClip(SHEEP), 'at the cue');

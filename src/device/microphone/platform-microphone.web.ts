@@ -11,8 +11,14 @@ import {
 // Each of these would change the very sounds that are being scored.
 const CONSTRAINTS = { audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } };
 
+/** Chromium never frees a context that closes before its worklet has been disconnected and has run to its end. */
+const CLOSE_DELAY_MS = 250;
+
 /** Some browsers still say "prompt" after the learner has answered for this visit. */
 let answerThisVisit: 'granted' | 'denied' | undefined;
+
+/** Chromium never frees one of these, so it is asked again only while it does not say "granted". */
+let permission: PermissionStatus | undefined;
 
 const isRefusal = (error: unknown): boolean =>
   error instanceof DOMException && error.name === 'NotAllowedError';
@@ -47,7 +53,8 @@ async function stream(
     if (data.length > 0) onSamples(data, context.sampleRate);
     if (data.length < BUFFER_FRAMES) drained.set(true);
   };
-  context.createMediaStreamSource(input).connect(node);
+  const source = context.createMediaStreamSource(input);
+  source.connect(node);
   // Safari starts a context only now that the page is capturing.
   context.resume().catch(interrupt);
 
@@ -55,11 +62,14 @@ async function stream(
   node.port.postMessage('stop');
   await drained.within(LAST_BUFFER_WAIT_MS, true);
   node.port.onmessage = null;
+  source.disconnect();
 }
 
 export const platformMicrophone: Microphone = {
   async requestAccess() {
-    const { state } = await navigator.permissions.query({ name: 'microphone' });
+    if (permission?.state !== 'granted')
+      permission = await navigator.permissions.query({ name: 'microphone' });
+    const { state } = permission;
     if (state !== 'prompt') return state;
     if (answerThisVisit) return answerThisVisit;
     try {
@@ -85,7 +95,7 @@ export const platformMicrophone: Microphone = {
       end.set(isRefusal(error) ? 'permission-denied' : 'unavailable');
     } finally {
       if (input) closeStream(input);
-      void context.close();
+      setTimeout(() => void context.close(), CLOSE_DELAY_MS);
     }
   },
 };
