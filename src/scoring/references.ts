@@ -46,11 +46,12 @@ const entrySchema = z
     references.every(({ phoneEnds }) => phoneEnds.length === phones.length),
   );
 
-const bankSchema = z.object({ format: z.literal(FORMAT), words: z.record(z.string(), entrySchema) });
+// Checking every word would hold up the screen, so each is checked when it is asked for.
+const bankSchema = z.object({ format: z.literal(FORMAT), words: z.record(z.string(), z.unknown()) });
 
 /** One language's references, filed by word id. */
 export interface ReferenceBank {
-  /** None for a word with no recording, or whose transcription has changed since its references were made. */
+  /** None for a word with no recording, a damaged one, or one made for another transcription. */
   referencesFor(word: { id: string; phones: readonly Phone[] }): Reference[];
   /** The phones that a word's references were aligned with. */
   phonesOf(wordId: string): string[] | undefined;
@@ -58,11 +59,12 @@ export interface ReferenceBank {
 
 export function readReferenceBank(bytes: Uint8Array): Result<ReferenceBank, string> {
   return readAsset(bytes, bankSchema, 'references').map(({ words }) => {
-    const entries = new Map(Object.entries(words));
+    const entryOf = (wordId: string): z.output<typeof entrySchema> | undefined =>
+      entrySchema.safeParse(words[wordId]).data;
     return {
-      phonesOf: (wordId) => entries.get(wordId)?.phones,
+      phonesOf: (wordId) => entryOf(wordId)?.phones,
       referencesFor({ id, phones }) {
-        const entry = entries.get(id);
+        const entry = entryOf(id);
         if (!entry || String(entry.phones) !== String(phones.map(({ ipa }) => ipa))) return [];
         return entry.references.map(({ pitch, ...rest }) => ({
           ...rest,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Colours, Plate, Row, space, Text, useStyles } from '@/ui';
+import { type Colours, LongList, Plate, Row, space, Text, useStyles } from '@/ui';
 
 import { ChartCell, type ChartProps, useCellSize } from './chart-cell';
 import { ChartFrame } from './chart-frame';
@@ -9,6 +9,7 @@ import { MANNER_COLUMNS, placeRows } from './consonant-layout';
 
 const CAPTION =
   'Rows say where a sound is made, columns how. Of a pair, the first has no voice. Figures are your best scores.';
+const FIRST_PLACES = 3;
 const SLOTS_IN_PAIRS = MANNER_COLUMNS.reduce((sum, { pairs }) => sum + (pairs ? 2 : 1), 0);
 
 /** The IPA's table turned on its side, with each place as a heading, so that it fits the narrowest phone. */
@@ -27,29 +28,31 @@ export function ConsonantTable({ symbols, bestScores }: ChartProps): ReactElemen
             </Text>
           ))}
         </Row>
-        {placeRows(symbols).map(({ place, title, cells }) => (
-          <View key={place}>
-            <Text variant="small" style={styles.place}>
-              {title} <Text variant="gloss">{place}</Text>
-            </Text>
-            <Row align="stretch">
-              {cells.map((consonants, column) => (
-                <View
-                  key={column}
-                  {...(consonants.length > 0 && {
-                    role: 'group',
-                    'aria-label': `${place}, ${MANNER_COLUMNS[column].title}`,
-                  })}
-                  style={[styles.cell, shares[column], column > 0 && styles.ruled]}
-                >
-                  {consonants.map((symbol) => (
-                    <ChartCell key={symbol.id} symbol={symbol} bestScores={bestScores} style={cell} />
-                  ))}
-                </View>
-              ))}
-            </Row>
-          </View>
-        ))}
+        <LongList first={FIRST_PLACES}>
+          {placeRows(symbols).map(({ place, title, cells }) => (
+            <View key={place}>
+              <Text variant="small" style={styles.place}>
+                {title} <Text variant="gloss">{place}</Text>
+              </Text>
+              <Row align="stretch">
+                {cells.map((consonants, column) => (
+                  <View
+                    key={column}
+                    {...(consonants.length > 0 && {
+                      role: 'group',
+                      'aria-label': `${place}, ${MANNER_COLUMNS[column].title}`,
+                    })}
+                    style={[styles.cell, shares[column], column > 0 && styles.ruled]}
+                  >
+                    {consonants.map((symbol) => (
+                      <ChartCell key={symbol.id} symbol={symbol} bestScores={bestScores} style={cell} />
+                    ))}
+                  </View>
+                ))}
+              </Row>
+            </View>
+          ))}
+        </LongList>
       </>
     );
   };

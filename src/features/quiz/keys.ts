@@ -39,7 +39,8 @@ export function keysFor({ phones }: Word, { vowels, consonants, marks }: Keypad)
   const hasLengthKey = marks.some(({ glyph }) => glyph === LENGTH_MARK);
   const keys = phones.map(({ ipa }) => {
     const short = hasLengthKey ? withoutLength(ipa) : ipa;
-    const key = [...vowels, ...consonants].find((symbol) => symbol.phones.includes(short));
+    const writesIt = (symbol: PhoneticSymbol): boolean => symbol.phones.includes(short);
+    const key = vowels.find(writesIt) ?? consonants.find(writesIt);
     return key && key.glyph + (short === ipa ? '' : LENGTH_MARK);
   });
   return keys.every((key) => key !== undefined) ? keys : undefined;

@@ -51,9 +51,16 @@ export function optionsFor(word: Word, words: readonly Word[], random: Random): 
 
 export function drawReadingQuestions(language: LanguageCode, random: Random): ReadingQuestion[] {
   const words = shuffler(random)(quizWords(language));
-  return words
-    .slice(0, READING_QUESTIONS)
-    .map((word) => ({ word, options: optionsFor(word, words, random) }));
+  return words.slice(0, READING_QUESTIONS).map((word) => {
+    let options: Word[] | undefined;
+    return {
+      word,
+      // Finding all ten sets at once would hold up the first question.
+      get options(): Word[] {
+        return (options ??= optionsFor(word, words, random));
+      },
+    };
+  });
 }
 
 /** Short words first. */

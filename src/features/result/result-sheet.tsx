@@ -9,7 +9,18 @@ import { SaveWarning } from '@/features/settings/storage-notice';
 import { NativeSpeakerIcon } from '@/features/voices';
 import { adviceForPhone, PASS_SCORE } from '@/scoring';
 import { useSettings } from '@/storage';
-import { announce, Button, LARGE_TEXT, Row, Sheet, space, Stack, Text, useFontScale } from '@/ui';
+import {
+  announce,
+  BelowTheFold,
+  Button,
+  LARGE_TEXT,
+  Row,
+  Sheet,
+  space,
+  Stack,
+  Text,
+  useFontScale,
+} from '@/ui';
 
 import type { Outcome } from './outcome';
 import { PhoneAdvice } from './phone-advice';
@@ -133,15 +144,19 @@ export function ResultSheet({
         language={word.languageCode}
         ratedWhole={focus?.feature === 'word'}
       />
-      {corrected?.heard !== undefined && !isOtherWord(assessment) && (
-        <Remedy
-          language={word.languageCode}
-          asked={corrected.ipa}
-          heard={corrected.heard}
-          onLeave={leaving(onClose)}
-        />
-      )}
-      {assessment.curves && !isOtherWord(assessment) && <PitchPlot word={word} curves={assessment.curves} />}
+      <BelowTheFold>
+        {corrected?.heard !== undefined && !isOtherWord(assessment) && (
+          <Remedy
+            language={word.languageCode}
+            asked={corrected.ipa}
+            heard={corrected.heard}
+            onLeave={leaving(onClose)}
+          />
+        )}
+        {assessment.curves && !isOtherWord(assessment) && (
+          <PitchPlot word={word} curves={assessment.curves} />
+        )}
+      </BelowTheFold>
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import {
   type Colours,
   COLUMN_WIDTH,
   Icon,
+  LongList,
   PAGE_MARGIN,
   ScoreBadge,
   space,
@@ -24,6 +25,7 @@ import { SymbolGlyph } from './symbol-glyph';
 
 const MIN_TILE_WIDTH = 80;
 const MAX_COLUMNS = 6;
+const FIRST_ROWS = 4;
 const KANA_SHOWN = 2;
 
 export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactElement {
@@ -36,23 +38,25 @@ export function SymbolGrid({ symbols }: { symbols: PhoneticSymbol[] }): ReactEle
   );
   return (
     <View>
-      {rows.map((row, index) => (
-        <View key={row[0].id} style={styles.row}>
-          {row.map((symbol, column) => (
-            <View
-              key={symbol.id}
-              style={[
-                styles.cell,
-                { width: `${100 / columns}%` },
-                index === 0 && styles.top,
-                column === 0 && styles.left,
-              ]}
-            >
-              <SymbolTile symbol={symbol} />
-            </View>
-          ))}
-        </View>
-      ))}
+      <LongList first={FIRST_ROWS}>
+        {rows.map((row, index) => (
+          <View key={row[0].id} style={styles.row}>
+            {row.map((symbol, column) => (
+              <View
+                key={symbol.id}
+                style={[
+                  styles.cell,
+                  { width: `${100 / columns}%` },
+                  index === 0 && styles.top,
+                  column === 0 && styles.left,
+                ]}
+              >
+                <SymbolTile symbol={symbol} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </LongList>
     </View>
   );
 }
