@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { catalogueOf } from '@/catalogue';
 import { describeDay } from '@/features/progress/dates';
 import { recentRecord, recentScore } from '@/features/round';
 import { openCheck, openPairs, openQuiz } from '@/features/routes';
 import type { LanguageCode } from '@/scoring';
-import { type DrillKind, localDay, type Tally, useLanguageStats, useToday } from '@/storage';
+import {
+  type Day,
+  type DrillKind,
+  type LanguageStats,
+  localDay,
+  type Tally,
+  useLanguageStats,
+  useToday,
+} from '@/storage';
 import { Entry, ScoreBadge, Section, Text } from '@/ui';
 
 interface Drill {
@@ -19,6 +28,12 @@ const DRILLS: Drill[] = [
   { kind: 'quiz', title: 'IPA quiz', open: openQuiz },
 ];
 
+function describeCheck(check: LanguageStats['soundCheck'], language: LanguageCode, today: Day): string {
+  if (!check) return 'Not taken yet';
+  const day = describeDay(localDay(new Date(check.lastAt)), today);
+  return check.takes < catalogueOf(language).soundCheck.length ? `${day}, unfinished` : day;
+}
+
 /** How each drill has gone in a language, and when its sounds were last checked. */
 export function DrillResults({ language }: { language: LanguageCode }): ReactElement | null {
   const stats = useLanguageStats(language);
@@ -27,7 +42,7 @@ export function DrillResults({ language }: { language: LanguageCode }): ReactEle
   const { drills, soundCheck, symbols } = stats;
   if (!soundCheck && Object.keys({ ...drills, ...symbols }).length === 0) return null;
 
-  const checked = soundCheck ? describeDay(localDay(new Date(soundCheck.lastAt)), today) : 'Not taken yet';
+  const checked = describeCheck(soundCheck, language, today);
   return (
     <Section title="Drills and checks">
       {DRILLS.map((drill) => {
