@@ -234,7 +234,7 @@ test.describe('Progress', () => {
     await openTab(page, 'Progress');
     await expect(page.getByTestId('attempt')).toHaveCount(20);
     await page.getByRole('button', { name: 'Older' }).click();
-    await expect(page.getByTestId('attempt')).toHaveText(/thou3 Feb 2020/);
+    await expect(page.getByTestId('attempt')).toHaveText([/thou3 Feb 2020/]);
 
     await page.getByRole('button', { name: 'Delete attempt at thou' }).click();
     await expect(page.getByTestId('attempt')).toHaveCount(20);
