@@ -3,9 +3,7 @@
 The aligner sees only 45 ms at a time: a net with more context may put a sound anywhere near where it is.
 """
 
-import pickle
 import random
-from pathlib import Path
 
 import numpy as np
 import torch
@@ -13,7 +11,7 @@ from torch import nn
 from tqdm import tqdm
 
 from cepstra import COEFFICIENTS, INPUTS_PER_HOP, clean_inputs
-from clips import MEL_BANDS, Clip, Corpus, Floats, Ints, Segment, quality
+from clips import MEL_BANDS, PERIODICITY, Clip, Corpus, Floats, Ints, Segment, quality
 from viterbi import STATES_PER_SOUND, Graph, best_path, build_graph, segments_of
 
 CONTEXT = torch.tensor([-1, 0, 1])
@@ -23,7 +21,10 @@ VOWEL_BANDS = 24  # up to about 2.6 kHz
 ROUNDS = [(150, 0.3, 0), (150, 0.3, 0), (200, 0.4, 0), (400, 0.5, 0), (500, 0.5, 0.3), (1500, 1, 1)]
 # At first a sound's states share one class. Free from the start, an edge state learns the neighbouring sound.
 TIED_ROUNDS = 4
+# Dropping more costs accuracy: the clips that fit worst are mostly unusual voices.
 WORST_SHARE_DROPPED = 0.02
+
+Paths = dict[str, tuple[Ints, float]]
 
 
 def even_split(clip: Clip, qualities: dict[str, int], vowels: set[str]) -> Ints:
@@ -70,12 +71,16 @@ def loud_span(clip: Clip) -> tuple[int, int]:
     return (int(loud[0]), int(loud[-1]) + 1) if len(loud) else (0, len(level))
 
 
+def vowel_states(names: list[str], vowels: set[str]) -> Floats:
+    return np.array([0, *np.repeat([name in vowels for name in names], STATES_PER_SOUND)], np.float32)
+
+
 def state_costs(clip: Clip, is_vowel: Floats) -> Floats:
     """Keeps vowels out of a stop's closure, sounds out of the background, and silence off a last burst."""
     hops = clip.versions[0].decode()
     level = hops[:, :VOWEL_BANDS].max(axis=1)
     nearby_peak = nn.functional.max_pool1d(torch.from_numpy(level)[None], 41, 1, 20)[0].numpy()
-    allowed_dip = np.where(hops[:, MEL_BANDS] > 0.8, 24, 15)
+    allowed_dip = np.where(hops[:, PERIODICITY] > 0.8, 24, 15)
     costs: Floats = np.outer(np.clip((nearby_peak - level - allowed_dip) / 2, 0, 7), is_vowel).astype(
         np.float32
     )
@@ -125,9 +130,7 @@ def find_segments(corpus: Corpus) -> dict[str, list[Segment]]:
     names = sorted({quality(sound) for sounds in corpus.sounds.values() for sound in sounds})
     qualities = {name: index for index, name in enumerate(names)}
     count = 1 + len(names) * STATES_PER_SOUND
-    is_vowel = np.array(
-        [0, *np.repeat([name in corpus.vowels for name in names], STATES_PER_SOUND)], np.float32
-    )
+    is_vowel = vowel_states(names, corpus.vowels)
     clips = {clip.id: clip for clip in corpus.clips if clip.words}
     inputs = speaker_normalised(list(clips.values()))
     graphs = {name: build_graph(clip, qualities) for name, clip in clips.items()}
@@ -140,7 +143,7 @@ def find_segments(corpus: Corpus) -> dict[str, list[Segment]]:
     )
     words = [clip for clip in clips.values() if len(clip.words) == 1]
     classes = {clip.id: even_split(clip, qualities, corpus.vowels) for clip in words}
-    paths: dict[str, tuple[Ints, float]] = {}
+    paths: Paths = {}
     middle_states = np.array([0, *np.repeat(np.arange(2, count, STATES_PER_SOUND), STATES_PER_SOUND)])
     for number, (steps, word_share, long_share) in enumerate(tqdm(ROUNDS, desc="Aligning")):
         tying = middle_states if number < TIED_ROUNDS else np.arange(count)
@@ -161,7 +164,13 @@ def find_segments(corpus: Corpus) -> dict[str, list[Segment]]:
             for name in chosen
         }
         classes = {name: graphs[name].classes[path] for name, (path, _) in paths.items()}
+    return fitting_segments(clips, graphs, paths)
 
+
+def fitting_segments(
+    clips: dict[str, Clip], graphs: dict[str, Graph], paths: Paths
+) -> dict[str, list[Segment]]:
+    """A clip that fits its text badly, and so may be mislabelled, is left out."""
     fits: dict[tuple[str, str], list[float]] = {}
     for name, (_, nearness) in paths.items():
         fits.setdefault((clips[name].language, clips[name].kind), []).append(nearness)
@@ -171,13 +180,3 @@ def find_segments(corpus: Corpus) -> dict[str, list[Segment]]:
         for name, (path, nearness) in paths.items()
         if nearness > least[clips[name].language, clips[name].kind]
     }
-
-
-def align(corpus: Corpus, folder: Path) -> None:
-    """Gives each clip its segments. A clip that fits its text badly, and so may be mislabelled, gets none."""
-    saved = folder / "segments.pickle"
-    if not saved.exists():
-        saved.write_bytes(pickle.dumps(find_segments(corpus)))
-    segments = pickle.loads(saved.read_bytes())
-    for clip in corpus.clips:
-        clip.segments = segments.get(clip.id, [])

@@ -1,23 +1,23 @@
 """Packs utterances end to end into rows of one language each, with the targets for every output."""
 
 import random
-from collections.abc import Iterator
 from dataclasses import dataclass
 
 import numpy as np
 import torch
-from torch.utils.data import IterableDataset
 
 from cepstra import INPUTS_PER_HOP
-from channel import stretch_of, through_channel
+from channel import haze, stretch_of, through_channel
 from classes import ASPIRATED, Classes, half_class
 from clips import Clip, Corpus, Segment, quality
-from utterances import Utterance, Voices
+from utterances import Utterance
+from voice_shapes import VoiceShapes
+from voices import Voices
 
 ROW_LANGUAGES = ["en", "en", "fr", "de", "ja"]
 ROW_FRAMES = 768
 GAP_FRAMES = 3  # the furthest that any layer looks
-EVENT_CHANCE = 0.06
+EVENT_CHANCE = 0.075
 IGNORED = -100
 
 
@@ -29,30 +29,29 @@ class Batch:
     universal_classes: torch.Tensor
     wrong_classes: torch.Tensor  # where experts heard that the sound was not said
     stress: torch.Tensor
+    haze: torch.Tensor
     spans: list[tuple[int, int]]  # first frame and length of each fully trusted utterance
     sequences: list[list[int]]
 
 
-class Batches(IterableDataset[Batch]):
+class Batches:
     def __init__(self, corpus: Corpus, classes: Classes, clips: list[Clip]) -> None:
         self.corpus, self.classes = corpus, classes
+        shapes = VoiceShapes(clips)
         self.voices = {
             language: Voices(
-                [c for c in clips if c.language == language and c.segments], sounds, corpus.vowels
+                [c for c in clips if c.language == language and c.segments], sounds, corpus.vowels, shapes
             )
             for language, sounds in corpus.sounds.items()
         }
         self.backgrounds = [v for clip in clips if clip.kind == "ambience" for v in clip.versions]
         self.events = [v for clip in clips if not clip.words for v in clip.versions]
 
-    def __iter__(self) -> Iterator[Batch]:
-        while True:
-            yield self.draw()
-
     def draw(self) -> Batch:
         frames = len(ROW_LANGUAGES) * ROW_FRAMES
         inputs = np.zeros((frames, 2 * INPUTS_PER_HOP), np.float32)
         present = np.zeros((frames, 1), np.float32)
+        hazes = np.zeros(frames, np.float32)
         targets = np.full((4, frames), IGNORED)
         spans, sequences = [], []
         for row, language in enumerate(ROW_LANGUAGES):
@@ -66,13 +65,14 @@ class Batches(IterableDataset[Batch]):
                         break
                     continue
                 span = slice(start, start + length)
-                inputs[span] = through_channel(utterance.hops, lead, 2 * length, self.backgrounds).reshape(
-                    length, -1
-                )
+                heard, snr_db = through_channel(utterance.hops, lead, 2 * length, self.backgrounds)
+                inputs[span] = heard.reshape(length, -1)
+                hazes[span] = haze(utterance.version.echo_share, min(snr_db, utterance.version.snr_db))
                 present[span] = 1
                 self._write_targets(targets[:, span], utterance.segments, lead, language)
                 labels = [segment.label for segment in utterance.segments if segment.label]
-                if all(label.trust == 1 for label in labels):
+                # Only the frame output learns to refuse tunes and barks, or the other would lose steady voices too.
+                if labels and all(label.trust == 1 for label in labels):
                     spans.append((start, length))
                     sequences.append(
                         [1 + self.classes.sounds[language].index(label.sound) for label in labels]
@@ -86,13 +86,15 @@ class Batches(IterableDataset[Batch]):
             universal,
             wrong,
             stress,
+            torch.from_numpy(hazes),
             spans,
             sequences,
         )
 
     def _utterance(self, language: str) -> Utterance:
         if random.random() < EVENT_CHANCE:
-            return Utterance(stretch_of(random.choice(self.events), random.randint(40, 110)), [])
+            event = random.choice(self.events)
+            return Utterance(stretch_of(event, random.randint(40, 110)), [], event)
         return self.voices[language].draw()
 
     def _write_targets(self, targets: np.ndarray, segments: list[Segment], lead: int, language: str) -> None:

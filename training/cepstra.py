@@ -2,15 +2,17 @@
 
 import numpy as np
 
-from clips import MEL_BANDS, Floats
+from clips import MEL_BANDS, PERIODICITY, PITCH, Floats
 
 COEFFICIENTS = 13
-INPUTS_PER_HOP = COEFFICIENTS + 2
+INPUTS_PER_HOP = COEFFICIENTS + 4
 
 PEAK_DECAY = 0.005  # natural-log power a hop, about 2 dB a second
 FLOOR_UNDER_PEAK = 3e-7
 SILENCE_POWER = 1e-8
 MAX_LEVEL_STEP = 3.0
+MIDDLE_PITCH = float(np.log2(160))
+MAX_PITCH_STEP = 0.25  # octaves a frame; more is an error of the detector
 
 _ORDERS = np.arange(COEFFICIENTS)
 # The cosine transform, scaled so that each coefficient varies about as much.
@@ -19,8 +21,8 @@ COSINES: Floats = (
 ).astype(np.float32)
 
 
-def cepstra(power: Floats, periodicity: Floats) -> Floats:
-    """13 MFCC relative to the loudest sound so far, the change in level, and periodicity."""
+def cepstra(power: Floats, periodicity: Floats, pitch: Floats) -> Floats:
+    """13 MFCC relative to the loudest sound so far, level change, periodicity, pitch and pitch change."""
     level = np.log(power.sum(axis=1) + SILENCE_POWER)
     decay = PEAK_DECAY * np.arange(len(level), dtype=np.float32)
     peak = (np.maximum.accumulate(level + decay) - decay)[:, None]
@@ -31,6 +33,11 @@ def cepstra(power: Floats, periodicity: Floats) -> Floats:
     inputs[0, COEFFICIENTS] = 0
     inputs[1:, COEFFICIENTS] = np.clip(level[1:] - level[:-1], -MAX_LEVEL_STEP, MAX_LEVEL_STEP)
     inputs[:, COEFFICIENTS + 1] = 4 * periodicity - 2.5
+    voicing = np.clip((periodicity - 0.6) / 0.3, 0, 1)
+    inputs[:, COEFFICIENTS + 2] = 2 * voicing * (pitch - MIDDLE_PITCH)
+    step = pitch[2:] - pitch[:-2]
+    inputs[:2, COEFFICIENTS + 3] = 0
+    inputs[2:, COEFFICIENTS + 3] = 16 * voicing[2:] * voicing[:-2] * step * (np.abs(step) < MAX_PITCH_STEP)
     return inputs
 
 
@@ -40,4 +47,4 @@ def to_power(decibels: Floats) -> Floats:
 
 
 def clean_inputs(hops: Floats) -> Floats:
-    return cepstra(to_power(hops[:, :MEL_BANDS]), hops[:, MEL_BANDS])
+    return cepstra(to_power(hops[:, :MEL_BANDS]), hops[:, PERIODICITY], hops[:, PITCH])

@@ -12,7 +12,9 @@ Floats = NDArray[np.float32]
 Ints = NDArray[np.int64]
 
 MEL_BANDS = 40
+PERIODICITY, PITCH = MEL_BANDS, MEL_BANDS + 1  # the columns after the bands
 FLOOR_DB = -85.0
+LOWEST_PITCH_HZ = 50
 
 
 class Label(NamedTuple):
@@ -36,12 +38,15 @@ class Version:
 
     stored: NDArray[np.uint8]
     speed: float
+    echo_share: float
+    snr_db: float
 
     def decode(self, hops: Ints | slice = slice(None)) -> Floats:
-        """A row a hop: the mel bands in decibels, then periodicity."""
+        """A row a hop: the mel bands in decibels, periodicity, then the base-2 log of the pitch in hertz."""
         values = self.stored[hops].astype(np.float32)
         values[:, :MEL_BANDS] = values[:, :MEL_BANDS] / 2 + FLOOR_DB
-        values[:, MEL_BANDS] /= 255
+        values[:, PERIODICITY] /= 255
+        values[:, PITCH] = values[:, PITCH] / 64 + np.log2(LOWEST_PITCH_HZ)
         return values
 
 
@@ -72,9 +77,12 @@ def quality(sound: str) -> str:
 def read_corpus(folder: Path) -> Corpus:
     versions: dict[str, list[Version]] = {}
     for index in (folder / "features").glob("*.json"):
-        stored = np.asarray(np.memmap(index.with_suffix(".bin"), np.uint8, "r")).reshape(-1, MEL_BANDS + 1)
+        stored = np.asarray(np.memmap(index.with_suffix(".bin"), np.uint8, "r")).reshape(-1, PITCH + 1)
         for clip_id, copies in json.loads(index.read_text()).items():
-            versions[clip_id] = [Version(stored[c["start"] :][: c["hops"]], c["speed"]) for c in copies]
+            versions[clip_id] = [
+                Version(stored[c["start"] :][: c["hops"]], c["speed"], c["echoShare"], c["snrDb"])
+                for c in copies
+            ]
     listing = json.loads((folder / "clips.json").read_text())
     clips = [
         Clip(

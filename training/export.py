@@ -28,7 +28,7 @@ def norm_after(linear: nn.Linear, norm: nn.BatchNorm1d) -> dict[str, list[float]
 
 
 def output_layer(model: PhoneModel, classes: Classes, language: str) -> tuple[torch.Tensor, torch.Tensor]:
-    """A language's outputs in one layer: sequence classes, frame classes, the embedding, stress."""
+    """A language's outputs in one layer: sequence classes, frame classes, the embedding, stress, haze."""
     index = classes.languages.index(language)
     heads = [(model.sequence, classes.sequence_parts(language)), (model.frame, classes.frame_parts(language))]
     weights = [head.weights()[0][index, : len(parts)] for head, parts in heads]

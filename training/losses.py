@@ -6,7 +6,7 @@ from torch.nn import functional
 
 from batches import IGNORED, ROW_FRAMES, ROW_LANGUAGES, Batch, Batches
 from classes import Classes
-from model import PhoneModel
+from model import EMBEDDING_SIZE, PhoneModel
 
 COSINE_SCALE = 14.0
 PRIOR_SHARE = 0.75
@@ -36,15 +36,15 @@ class Loss(nn.Module):
 
     def frame_losses(self, *tensors: torch.Tensor) -> tuple[torch.Tensor, torch.Tensor]:
         """The losses of fixed shape, which can be compiled, and the log probabilities for CTC."""
-        inputs, present, frame_classes, universal_classes, wrong_classes, stress = tensors
+        inputs, present, frame_classes, universal_classes, wrong_classes, stress, haze = tensors
         hidden = self.model(inputs, present)
         rows = hidden.view(len(ROW_LANGUAGES), ROW_FRAMES, -1)
         frames = (self.model.frame(rows, self.languages) + self.frame_prior).flatten(0, 1).log_softmax(1)
-        extras = self.model.extras(hidden)
-        cosines = functional.normalize(extras[:, :-1]) @ functional.normalize(self.model.prototypes).T
+        embedding, stress_logits, haze_heard = self.model.extras(hidden).split([EMBEDDING_SIZE, 1, 1], 1)
+        cosines = functional.normalize(embedding) @ functional.normalize(self.model.prototypes).T
         unsaid = frames.gather(1, wrong_classes.clamp(min=0)[:, None])[:, 0].exp().clamp(max=0.999)
         stress_loss = functional.binary_cross_entropy_with_logits(
-            extras[:, -1], stress.clamp(min=0).float(), reduction="none"
+            stress_logits[:, 0], stress.clamp(min=0).float(), reduction="none"
         )
         losses = torch.stack(
             [
@@ -52,7 +52,8 @@ class Loss(nn.Module):
                 0.4
                 * functional.cross_entropy(COSINE_SCALE * cosines + self.universal_prior, universal_classes),
                 -(torch.log1p(-unsaid) * (wrong_classes != IGNORED)).mean(),
-                1.5 * (stress_loss * (stress != IGNORED)).mean(),
+                2.5 * (stress_loss * (stress != IGNORED)).mean(),
+                ((haze_heard[:, 0] - haze) ** 2 * (frame_classes > 0)).mean(),
             ]
         )
         sequence = self.model.sequence(rows, self.languages) + self.sequence_prior

@@ -75,7 +75,7 @@ class PhoneModel(nn.Module):
         self.norm = nn.BatchNorm1d(CHANNELS, momentum=0.02, affine=False)
         self.sequence = SharedOutput([classes.sequence_parts(language) for language in classes.languages])
         self.frame = SharedOutput([classes.frame_parts(language) for language in classes.languages])
-        self.extras = nn.Linear(CHANNELS, EMBEDDING_SIZE + 1)  # the embedding, then stress
+        self.extras = nn.Linear(CHANNELS, EMBEDDING_SIZE + 2)  # the embedding, stress, then haze
         self.prototypes = nn.Parameter(torch.randn(1 + 2 * len(classes.universal), EMBEDDING_SIZE) * 0.3)
 
     def forward(self, inputs: torch.Tensor, present: torch.Tensor) -> torch.Tensor:

@@ -34,15 +34,30 @@ export function withNoise(
   return samples.map((sample, i) => sample + gain * stretch[i]);
 }
 
-const transforms = new Map<number, FFT>();
+const LONGEST_ECHO_SAMPLES = SAMPLE_RATE_HZ;
+/** Reflections sooner than this only colour the sound. */
+const EARLY_SAMPLES = 0.025 * SAMPLE_RATE_HZ;
 
-/** Convolves with a room's impulse response, keeping the clip's timing, length and level. */
-export function inRoom(samples: Float32Array, response: Float32Array): Float32Array {
+function fromDirectSound(response: Float32Array): Float32Array {
   const direct = response.reduce(
     (best, value, i) => (Math.abs(value) > Math.abs(response[best]) ? i : best),
     0,
   );
-  const tail = response.subarray(direct, direct + Math.min(samples.length, SAMPLE_RATE_HZ * 0.6));
+  return response.subarray(direct, direct + LONGEST_ECHO_SAMPLES);
+}
+
+/** The share of a room's sound that comes late enough to blur speech. */
+export function echoShare(response: Float32Array): number {
+  const whole = fromDirectSound(response);
+  const late = whole.subarray(EARLY_SAMPLES);
+  return (meanSquare(late) * late.length) / (meanSquare(whole) * whole.length);
+}
+
+const transforms = new Map<number, FFT>();
+
+/** Convolves with a room's impulse response, keeping the clip's timing, length and level. */
+export function inRoom(samples: Float32Array, response: Float32Array): Float32Array {
+  const tail = fromDirectSound(response).subarray(0, samples.length);
   const size = 2 ** Math.ceil(Math.log2(samples.length + tail.length));
   const fft = transforms.get(size) ?? new FFT(size);
   transforms.set(size, fft);
@@ -64,10 +79,10 @@ export function inRoom(samples: Float32Array, response: Float32Array): Float32Ar
   return withGain(wet, 10 * Math.log10(meanSquare(samples) / (meanSquare(wet) + 1e-12)));
 }
 
-/** An invented room: the direct sound, then noise that dies away in 0.15 to 0.7 s. */
+/** An invented room: the direct sound, then noise that dies away in 0.15 to 1.5 s. */
 export function inventRoom(random: Random): Float32Array {
-  const decaySamples = (0.15 + 0.55 * random()) * SAMPLE_RATE_HZ;
-  const directToReverberant = 10 ** ((-2 + 16 * random()) / 10);
+  const decaySamples = 0.15 * 10 ** random() * SAMPLE_RATE_HZ;
+  const directToReverberant = 10 ** ((-6 + 20 * random()) / 10);
   const dullness = 0.7 * random();
   let smoothed = 0;
   const response = Float32Array.from({ length: decaySamples }, (_, i) => {

@@ -52,7 +52,12 @@ function readTable<Row>(path: string): Row[] {
   return rows.map((cells) => Object.fromEntries(header.map((name, i) => [name, cells[i]])) as Row);
 }
 
-export const readNativeClips = (corpus: string): NativeClip[] => readTable(join(corpus, 'native.tsv'));
+/** These have a consonant's name as their text, such as "Eff", and hold only its sound. */
+const isMislabelled = ({ speaker, text }: NativeClip): boolean =>
+  speaker === 'klettres-de' && /^[A-Z]./.test(text);
+
+export const readNativeClips = (corpus: string): NativeClip[] =>
+  readTable<NativeClip>(join(corpus, 'native.tsv')).filter((clip) => !isMislabelled(clip));
 export const readNoiseClips = (corpus: string): NoiseClip[] => readTable(join(corpus, 'noise.tsv'));
 export const readLearnerClips = (corpus: string): LearnerClip[] =>
   readJsonLines(join(corpus, 'learners.jsonl'));

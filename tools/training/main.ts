@@ -9,12 +9,11 @@ import { withCorpus } from '../corpus/corpus-argument';
 import { isSetAside } from '../corpus/voices';
 import { buildReferences } from '../references/build-references';
 import { SHIPPED_ASSETS } from '../score/assets';
-import { packModel, readTrainedModel } from './pack-model';
+import { packModel, readTrainedModel, type TrainedModel } from './pack-model';
 import { prepareTrainingData } from './prepare';
 import { runTrainerScript, setUpPython } from './python';
 
-const FIRST_STEPS = 28_000;
-const FINAL_STEPS = 12_000;
+const STEPS = { first: '9000', strangers: '9000', final: '16600' };
 const CHECK_FIXTURE = join(__dirname, '../../src/scoring/model/pytorch-outputs.json');
 
 const rounded = (_: string, value: unknown): unknown =>
@@ -24,21 +23,25 @@ async function train(corpus: string, { work }: { work: string }): Promise<void> 
   setUpPython();
   await prepareTrainingData(corpus, work);
 
-  // The first model never hears the voices set aside, so they show how far it can be trusted with strangers.
-  runTrainerScript('train.py', [work, 'strangers', '--steps', String(FIRST_STEPS), '--set-aside']);
-  const first = readTrainedModel(join(work, 'strangers.json'));
-  const calibration = await calibrate(corpus, first);
+  const runStage = (name: keyof typeof STEPS, ...options: string[]): TrainedModel => {
+    runTrainerScript('train.py', [work, name, '--steps', STEPS[name], ...options]);
+    return readTrainedModel(join(work, `${name}.json`));
+  };
+
+  // Until the last stage the model never hears the voices set aside, so they show how far it can be trusted with strangers.
+  runStage('first', '--set-aside');
+  const strangers = runStage('strangers', '--set-aside', '--start-from', 'first');
+  const calibration = await calibrate(corpus, strangers);
   const tuning = join(work, 'set-aside');
   mkdirSync(tuning, { recursive: true });
-  writeFileSync(join(tuning, 'model.bin'), packModel(first, calibration));
+  writeFileSync(join(tuning, 'model.bin'), packModel(strangers, calibration));
   await buildReferences(
     corpus,
     tuning,
     readNativeClips(corpus).filter((clip) => !isSetAside(clip)),
   );
 
-  runTrainerScript('train.py', [work, 'final', '--steps', String(FINAL_STEPS), '--start-from', 'strangers']);
-  const final = readTrainedModel(join(work, 'final.json'));
+  const final = runStage('final', '--start-from', 'strangers');
   writeFileSync(join(SHIPPED_ASSETS, 'model.bin'), packModel(final, calibration));
   writeFileSync(CHECK_FIXTURE, `${JSON.stringify(final.check, rounded)}\n`);
   await buildReferences(corpus, SHIPPED_ASSETS);

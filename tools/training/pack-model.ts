@@ -20,7 +20,7 @@ export interface TrainedModel {
     universal: string[];
     prototypes: number[];
   };
-  /** One generated clip's hops (mel decibels, then periodicity), and PyTorch's outputs at every eighth frame. */
+  /** One generated clip's hops (mel decibels, periodicity, log₂ of pitch), and PyTorch's outputs at every eighth frame. */
   check: { language: LanguageCode; hops: number[][]; outputs: number[][] };
 }
 

@@ -8,6 +8,7 @@ import { range } from '@/scoring/numbers';
 import { soundsOf } from '@/scoring/phonetics/sounds';
 
 import { hum } from '../audio/hum';
+import { tones } from '../audio/tones';
 import {
   type NativeClip,
   readClip,
@@ -28,7 +29,7 @@ import { kokoroClips } from './kokoro';
 import { synthesiseWords } from './synthetic-speech';
 
 const CORPUS_SHARDS = 4;
-const HUMS = 25;
+const HUMS = 150;
 const PLENTIFUL_SECONDS = 3600;
 
 /** The less there is of a voice or a language, the more degraded copies it gets. */
@@ -37,12 +38,12 @@ function corpusClips(corpus: string, native: NativeClip[]): ShardJob['clips'] {
   for (const clip of native)
     seconds.set(clip.speaker, (seconds.get(clip.speaker) ?? 0) + Number(clip.seconds));
   const copiesOf = ({ speaker, language, kind }: NativeClip): number => {
-    if ((seconds.get(speaker) ?? 0) > PLENTIFUL_SECONDS) return 1;
+    if ((seconds.get(speaker) ?? 0) > PLENTIFUL_SECONDS) return language === 'en' ? 1 : 2;
     if (language !== 'en') return 4;
     return kind === 'sentence' ? 1 : 2;
   };
   return [
-    ...native.map((clip) => ({ id: clip.path, copies: copiesOf(clip) })),
+    ...native.map((clip) => ({ id: clip.path, copies: copiesOf(clip), sex: clip.sex })),
     ...readLearnerClips(corpus).map((clip) => ({ id: clip.audio, copies: 1 })),
     ...readNoiseClips(corpus)
       .filter((clip) => clip.kind !== 'room')
@@ -70,8 +71,8 @@ export async function prepareTrainingData(corpus: string, folder: string): Promi
   clips.push(...learnerTrainingClips(readLearnerClips(corpus)), ...noiseTrainingClips(corpus));
   const hums = range(0, HUMS).map((number) => ({
     id: `hum-${number}`,
-    read: () => hum(randomLcg(1000 + 7919 * number)),
-    copies: 2,
+    read: () => (number % 3 ? tones : hum)(randomLcg(1000 + 7919 * number)),
+    copies: 1,
   }));
   clips.push(...hums.map(({ id }) => notSpeech(id, 'event')));
   writeClipList(folder, clips);

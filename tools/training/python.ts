@@ -1,18 +1,23 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+
 import { join } from 'node:path';
 
 const ROOT = join(__dirname, '../..');
 const ENVIRONMENT = join(ROOT, '.venv');
 const PYTHON = join(ENVIRONMENT, 'bin/python');
-/** The layers are small: more threads than this only wait for each other. One more core makes the batches. */
-const THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
+/** The trainer runs several processes of one thread each. */
+const SETTINGS = {
+  OMP_NUM_THREADS: '1',
+  OPENBLAS_NUM_THREADS: '1',
+  // They talk only over loopback.
+  GLOO_SOCKET_IFNAME: process.platform === 'darwin' ? 'lo0' : 'lo',
+};
 
 const run = (command: string, args: string[]): void =>
   void execFileSync(command, args, {
     stdio: 'inherit',
-    env: { OMP_NUM_THREADS: String(THREADS), OPENBLAS_NUM_THREADS: '1', ...process.env },
+    env: { ...SETTINGS, ...process.env },
   });
 
 export function setUpPython(): void {

@@ -48,7 +48,7 @@ export const readWikipron = (corpus: string, language: 'fra' | 'deu'): Dictionar
         // The German list writes diphthongs, and often affricates, as two phones.
         const joined =
           language === 'deu'
-            ? phones.replace(/[aɔ] [ɪʊʏ]̯|t [sʃ]|p f/g, (pair) => pair.replace(' ', ''))
+            ? phones.replace(/a [ɪʊ]|ɔ [ɪʏ]|t [sʃ]|p f/g, (pair) => pair.replace(' ', ''))
             : phones;
         return [word, joined];
       }),

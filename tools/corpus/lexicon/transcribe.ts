@@ -5,6 +5,7 @@ import { isLong, isVowel, type LanguageCode, parseTranscription, type Phone } fr
 import type { NativeClip } from '../corpus';
 import { type Dictionary, readAccents, readCmudict, readWikipron } from './dictionaries';
 import { espeakTranscriptions } from './espeak';
+import { correctedStress } from './german-stress';
 import { kanaToPhones } from './kana';
 
 interface SpokenWord {
@@ -50,7 +51,7 @@ export const wordsOf = (text: string): string[] =>
     .match(/[\p{L}\d]+(?:'[\p{L}]+)*/gu) ?? [];
 
 /** Brings Wiktionary's several German notations to the catalogue's, and takes the stress from `guide`. */
-function standardGerman(phones: Phone[], guide: Phone[]): Phone[] {
+function standardGerman(word: string, phones: Phone[], guide: Phone[]): Phone[] {
   const full = phones
     .filter(({ ipa }) => ipa !== 'ʔ')
     .flatMap(({ ipa }) => (ipa.endsWith('\u0329') ? ['ə', ipa[0] === 'l' ? 'l' : 'n'] : [ipa]));
@@ -61,7 +62,9 @@ function standardGerman(phones: Phone[], guide: Phone[]): Phone[] {
     return full[i - 1] === 'ə' ? [] : [plain(isLong(full[i - 1]) ? 'ɐ̯' : 'ʁ')];
   });
   const [vowels, guideVowels] = [result, guide].map((word) => word.filter(({ ipa }) => isVowel(ipa)));
-  if (vowels.length === guideVowels.length)
+  const stressed = correctedStress(word);
+  if (stressed !== undefined) vowels[stressed].stress = 'primary';
+  else if (vowels.length === guideVowels.length)
     vowels.forEach((vowel, i) => (vowel.stress = guideVowels[i].stress));
   return result;
 }
@@ -70,7 +73,7 @@ function lookUp(word: string, language: LanguageCode, dictionary: Dictionary, es
   const [guide] = parsed(espeak, language);
   let variants = (dictionary.get(word) ?? []).flatMap((text) => parsed(text, language));
   if (variants.length === 0) variants = guide ? [guide] : [];
-  if (language === 'de') variants = variants.map((phones) => standardGerman(phones, guide ?? []));
+  if (language === 'de') variants = variants.map((phones) => standardGerman(word, phones, guide ?? []));
   if (language !== 'en' && guide) {
     // Wiktionary also lists regional forms and homographs; those far from eSpeak's are not what was read.
     const gap = (phones: Phone[]): number => distance(spelt(phones), spelt(guide));
