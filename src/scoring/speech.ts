@@ -2,7 +2,7 @@ import { err, ok, type Result } from 'neverthrow';
 
 import type { Span } from './alignment/lattice';
 import { EMBEDDING_SIZE, type PhoneModel } from './model/phone-model';
-import { sum } from './numbers';
+import { clamp, mean, quantile, sum } from './numbers';
 import { isVowel, type LanguageCode } from './phonetics/inventory';
 import type { FrontEnd } from './signal/front-end';
 import type { Refusal } from './types';
@@ -22,6 +22,8 @@ export interface Speech {
   /** A unit vector a frame, one after another. */
   embedding: Float32Array;
   stress: Float32Array;
+  /** How much echo and noise hide the speech, from 0 to 1. */
+  haze: number;
   /** The largest of `frames`. */
   bestLogits: number[];
   pitchHz: number[];
@@ -35,11 +37,24 @@ const TRIM_DB = -40;
 const MARGIN_FRAMES = 10;
 const MIN_SPEECH_FRAMES = 4;
 
-/** How far, in logits, speech must lead silence in the take's loud frames. Speech leads by about 9. */
-const MIN_SPEECH_LEAD = 1.8;
+/** How far, in logits, speech must lead silence in the take's loud frames. Clean speech leads by 4 or more. */
+const MIN_SPEECH_LEAD = 1.6;
 /** A take that opens this loud, with speech this soon, was begun before the microphone opened. */
 const UNDER_WAY_DB = -20;
 const UNDER_WAY_FRAMES = 5;
+
+/** The model may take the end of a cut-off s or ʃ for noise, but it stands this far above the background. */
+const ABOVE_BACKGROUND_DB = 15;
+
+function isUnderWay(levelDb: number[], firstSpoken: number): boolean {
+  const background = quantile(levelDb, 0.1);
+  const runsIntoSpeech = levelDb
+    .slice(1, firstSpoken)
+    .every((level) => level > background + ABOVE_BACKGROUND_DB);
+  return (
+    Math.max(levelDb[0], levelDb[1]) > UNDER_WAY_DB && (firstSpoken < UNDER_WAY_FRAMES || runsIntoSpeech)
+  );
+}
 
 /** The model's best guess at each frame: 0 for no speech, else a frame class. */
 function bestClasses(outputs: Float32Array, width: number, start: number, count: number): number[] {
@@ -101,11 +116,16 @@ export function findSpeech(
     language,
     firstFrame,
     frameCount,
-    underWayAtStart: spoken[0] < UNDER_WAY_FRAMES && Math.max(levelDb[0], levelDb[1]) > UNDER_WAY_DB,
+    underWayAtStart: isUnderWay(levelDb, spoken[0]),
     sequence: columns.slice(0, frameStart),
     frames: columns.slice(frameStart, embeddingStart),
     embedding: unitVectors(columns.slice(embeddingStart), frameCount),
     stress: columns[embeddingStart + EMBEDDING_SIZE],
+    haze: clamp(
+      mean(spoken.map((frame) => outputs[frame * width + embeddingStart + EMBEDDING_SIZE + 1])),
+      0,
+      1,
+    ),
     bestLogits: classes.slice(firstFrame, end).map((best, frame) => columns[frameStart + best][frame]),
     pitchHz: pitchHz.slice(firstFrame, end),
     periodicity: periodicity.slice(firstFrame, end),

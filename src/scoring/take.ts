@@ -32,9 +32,7 @@ export class TakeAnalyser {
   ) {
     const cepstra = new Cepstra();
     this.network = new Network(model.stem, model.blocks, model.languages[language].output);
-    this.frontEnd = new FrontEnd((melPower, periodicity) =>
-      this.network.pushHop(cepstra.next(melPower, periodicity)),
-    );
+    this.frontEnd = new FrontEnd((melPower, pitch) => this.network.pushHop(cepstra.next(melPower, pitch)));
   }
 
   /** Mono samples, in buffers of any size. The rate may change between calls. */

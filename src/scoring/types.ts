@@ -78,6 +78,8 @@ export interface Assessment {
   phones: PhoneScore[];
   faults: Fault[];
   curves: PitchCurves | null;
+  /** Echo or noise made the take hard to judge. */
+  hazy: boolean;
 }
 
 /** Why a take was not scored. `no-signal` is a quiet take whose samples are all zero. */

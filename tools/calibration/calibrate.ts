@@ -3,31 +3,33 @@ import {
   isVowel,
   LANGUAGE_CODES,
   type LanguageCode,
-  moraeOf,
   type PhoneModel,
   readPhoneModel,
   soundOf,
   withoutLength,
 } from '@/scoring';
-import { accentCandidates, accentOf, melodyFeatures, moraSpans } from '@/scoring/assessment/accent';
+
 import { durationFeatures } from '@/scoring/assessment/durations';
 import { lengthCounts, lengthFeatures, readingsAt } from '@/scoring/assessment/evidence';
 import { alignWord } from '@/scoring/assessment/hearing';
-import { PitchTrack } from '@/scoring/assessment/pitch-track';
-import { stressCandidates } from '@/scoring/assessment/stress';
+
 import type { Calibration, Weights } from '@/scoring/model/calibration';
-import { clamp } from '@/scoring/numbers';
 
 import { readNativeClips } from '../corpus/corpus';
 import { readSpokenClips, sampleVoices, type SpokenClip } from '../corpus/spoken-words';
 import { isModelVoice, isSetAside } from '../corpus/voices';
 import { packModel, type TrainedModel } from '../training/pack-model';
 import { confusionsOf } from './confusions';
+import { fitAccents } from './fit-accents';
+import { fitRatings } from './fit-ratings';
+import { fitStress } from './fit-stress';
 import { measureForeignLeads } from './foreign-leads';
 import { type Choice, fitChoices, fitValues } from './fit';
 
 const STRANGER_CLIPS = 500;
 const FAMILIAR_CLIPS = 200;
+/** The strangers say few long words, and stress needs them. */
+const LONG_WORD_LETTERS = 8;
 /** Accent is read from pitch, which the network does not see, so a familiar voice serves as well as a stranger. */
 const ACCENT_CLIPS = 2200;
 
@@ -88,60 +90,20 @@ function soundAndLengthChoices(
   return choices;
 }
 
-function withPitch({
-  speech,
-  phones,
-}: SpokenClip): ReturnType<typeof alignWord> & { track: PitchTrack | null } {
-  const aligned = alignWord(speech, phones);
-  return { ...aligned, track: PitchTrack.of(speech, aligned.timing.word) };
-}
-
-function stressChoices(clip: SpokenClip): Choice[] {
-  const { phones, speech, words } = clip;
-  const stressed = phones.filter(({ stress }) => stress === 'primary');
-  if (words.length > 1 || stressed.length !== 1 || phones.filter(({ ipa }) => isVowel(ipa)).length < 2)
-    return [];
-  const { timing, track } = withPitch(clip);
-  const candidates = stressCandidates(speech, timing, track);
-  return [
-    {
-      options: candidates.map(({ features }) => features),
-      right: candidates.map(({ index }) => phones[index] === stressed[0]),
-    },
-  ];
-}
-
-function fitAccents(clips: SpokenClip[]): Pick<Calibration, 'accent' | 'melody'> {
-  const words = clips.flatMap((clip) => {
-    const { timing, track } = withPitch(clip);
-    const morae = moraeOf(clip.phones);
-    return track && morae.length > 1 ? [{ timing, track, morae, accent: accentOf(morae) }] : [];
-  });
-  const choices = words.map(({ timing, track, morae, accent }): Choice => {
-    const candidates = accentCandidates(morae, timing, track);
-    // Over half of all words are flat, which must not make a flat reading the default.
-    const weight = accent === null ? 0.6 : 1;
-    return {
-      options: candidates.map(({ features }) => features),
-      right: candidates.map((option) => option.accent === accent),
-      weight,
-    };
-  });
-  const heights = words.flatMap(({ timing, track, morae, accent }) =>
-    moraSpans(morae, timing).map((span, mora) => ({
-      features: melodyFeatures(mora, morae.length, accent),
-      value: clamp(track.meanOver(span), -1, 1),
-    })),
-  );
-  return { accent: fitChoices(choices, () => 3), melody: fitValues(heights, () => 1) };
-}
-
 /** Learns how far to trust each sign, from voices that `trained` has never heard. */
 export async function calibrate(corpus: string, trained: TrainedModel): Promise<Calibration> {
   const languages = Object.fromEntries(
     LANGUAGE_CODES.map((code) => [code, { duration: {}, confusions: confusionsOf(code), foreignLeads: {} }]),
   );
-  const blank = { sound: {}, long: {}, stress: {}, accent: {}, melody: {}, languages } as Calibration;
+  const blank = {
+    sound: {},
+    long: {},
+    stress: {},
+    accent: {},
+    rating: {},
+    melody: {},
+    languages,
+  } as Calibration;
   const model: PhoneModel = readPhoneModel(packModel(trained, blank))._unsafeUnwrap();
   const { calibration } = model;
 
@@ -150,6 +112,10 @@ export async function calibrate(corpus: string, trained: TrainedModel): Promise<
   const chosen = new Set([
     ...sampleVoices(words.filter(isSetAside), STRANGER_CLIPS),
     ...sampleVoices(familiar, FAMILIAR_CLIPS),
+    ...sampleVoices(
+      familiar.filter(({ language, text }) => language === 'en' && text.length >= LONG_WORD_LETTERS),
+      FAMILIAR_CLIPS,
+    ),
     ...sampleVoices(
       words.filter((clip) => clip.language === 'ja'),
       ACCENT_CLIPS / 2,
@@ -165,17 +131,18 @@ export async function calibrate(corpus: string, trained: TrainedModel): Promise<
 
   const logFrequency = logFrequencies(strangers);
   const choices = strangers.map((clip) => soundAndLengthChoices(clip, logFrequency));
+  calibration.sound = fitChoices(
+    choices.flatMap(({ sounds }) => sounds),
+    penalty,
+  );
+  calibration.long = fitChoices(
+    choices.flatMap(({ lengths }) => lengths),
+    penalty,
+  );
   return {
     ...calibration,
-    sound: fitChoices(
-      choices.flatMap(({ sounds }) => sounds),
-      penalty,
-    ),
-    long: fitChoices(
-      choices.flatMap(({ lengths }) => lengths),
-      penalty,
-    ),
-    stress: fitChoices(strangers.flatMap(stressChoices), () => 3),
+    stress: fitStress(clips),
     ...fitAccents(clips.filter(({ accentKnown }) => accentKnown)),
+    rating: await fitRatings(corpus, model),
   };
 }

@@ -30,9 +30,23 @@ const ENGLISH_BEFORE_R: Record<string, string[]> = {
   ʊ: ['u', 'ɔ'],
 };
 
-function alikeHere({ sound, after, phone, phones, sounds }: Place, language: LanguageCode): string[] {
+/** An unstressed tense vowel is written short, and is said anywhere from tense to lax. */
+const GERMAN_LAX_VOWELS: Record<string, string> = { i: 'ɪ', e: 'ɛ', o: 'ɔ', u: 'ʊ', y: 'ʏ', ø: 'œ' };
+
+function alikeInGerman({ sound, before, after, index, phone, phones, sounds }: Place): string[] {
+  if (sound === 'eː' && after === 'ɐ̯') return ['ɛː'];
+  if (phone.stress || sounds.filter(isVowel).length < 2) return [];
+  if (!after) return sound === 'a' ? ['aː'] : [];
+  if (phone.ipa in GERMAN_LAX_VOWELS) return [GERMAN_LAX_VOWELS[phone.ipa]];
+  // With no stress marked, er-, ver- and zer- cannot be told from the start of Erbe or fertig.
+  const inPrefix = /^(ʁ|ɐ̯)$/.test(after) && (index === 0 || (index === 1 && /^(f|ts)$/.test(before)));
+  return sound === 'ɛ' && inPrefix && phones.some(({ stress }) => stress) ? ['ɐ'] : [];
+}
+
+function alikeHere(place: Place, language: LanguageCode): string[] {
+  const { sound, after, phone, phones, sounds } = place;
   if (language === 'ja') return after === 'i' && /^[kɡpbmɾ]$/.test(sound) ? [`${sound}ʲ`] : [];
-  if (language === 'de') return sound === 'eː' && after === 'ɐ̯' ? ['ɛː'] : [];
+  if (language === 'de') return alikeInGerman(place);
   if (language !== 'en') return [];
   if (after === 'ɹ') return ENGLISH_BEFORE_R[sound] ?? [];
   if (sound === 'ɑ') return ['ɔ'];

@@ -6,6 +6,9 @@ import { isHigh, type Mora } from '../phonetics/morae';
 import type { Timing } from './durations';
 import type { PitchTrack } from './pitch-track';
 
+/** About how long an accent takes to fall. */
+const FALL_FRAMES = 8;
+
 /** The accented mora; null for a word whose pitch does not fall within it. A final accent is not heard in a word alone. */
 export function accentOf(morae: readonly Mora[]): number | null {
   const mora = morae.findIndex(({ accented }) => accented);
@@ -41,25 +44,41 @@ export function accentCandidates(
   );
   const peak = Math.max(...heights);
   const candidates = bearers.map((mora) => {
-    const signs: Features = {
-      any: 1,
+    const { end } = spans[mora];
+    const twoOn = Math.min(last, mora + 2);
+    const moves: Features = {
       height: heights[mora] - peak,
+      'end height': endOf(mora) - track.highest,
+      'first height': heights[0] - peak,
       step: heights[mora] - heights[mora + 1],
       'late step': endOf(mora) - endOf(mora + 1),
-      'next step': heights[mora + 1] - heights[Math.min(last, mora + 2)],
+      'next step': heights[mora + 1] - heights[twoOn],
       'step before': mora > 0 ? heights[mora] - heights[mora - 1] : endOf(0) - track.at(spans[0].start),
+      'two steps': endOf(mora) - endOf(twoOn),
+      tail: endOf(twoOn) - endOf(last),
       'fall to the end': heights[mora] - endOf(last),
       'mean after': heights[mora] - mean(heights.slice(mora + 1)),
-      'first height': heights[0],
+      'deepest fall': Math.max(heights[mora], endOf(mora)) - track.lowestFrom(end),
+      'slope before': track.at(end - FALL_FRAMES) - track.at(end),
+      slope: track.at(end) - track.at(end + FALL_FRAMES),
+      'slope after': track.at(end + FALL_FRAMES) - track.at(end + 2 * FALL_FRAMES),
+    };
+    const signs: Features = {
+      any: 1,
       unvoiced: 1 - track.voicedShare(spans[mora]),
       'unvoiced after': 1 - mean(spans.slice(mora + 1).map((span) => track.voicedShare(span))),
     };
+    // A flat word sinks too. Its shape may be an accent's, but not its size in semitones.
+    for (const name in moves) {
+      signs[name] = clamp(moves[name], -2.5, 2.5);
+      signs[`${name}, semitones`] = Math.asinh((moves[name] * track.halfRange) / 3);
+    }
     // A fall shows less when it has only one mora to go, and sooner within a syllable.
     const sameSyllable = morae[mora + 1].phoneIndex === morae[mora].phoneIndex || sound(mora + 1) === 'ɴ';
     const kinds = ['', mora === 0 && 'first ', mora === last - 1 && 'late ', sameSyllable && 'heavy '];
     const features: Features = {};
     for (const kind of kinds) {
-      if (kind !== false) for (const name in signs) features[kind + name] = clamp(signs[name], -2.5, 2.5);
+      if (kind !== false) for (const name in signs) features[kind + name] = signs[name];
     }
     return { accent: mora, features };
   });

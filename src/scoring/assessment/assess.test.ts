@@ -6,8 +6,9 @@ import { describe, expect, it } from 'vitest';
 
 import { catalogueOf, wordById } from '@/catalogue';
 
-import { withGain, withSilence } from '../../../tools/audio/degrade';
+import { inRoom, withGain, withSilence } from '../../../tools/audio/degrade';
 import { hum } from '../../../tools/audio/hum';
+import { tones } from '../../../tools/audio/tones';
 import { DEFAULT_CORPUS, readClip, readNativeClips } from '../../../tools/corpus/corpus';
 import { ScoringAssets } from '../../../tools/score/assets';
 import {
@@ -141,6 +142,35 @@ describe('a generated word', () => {
     }
   });
 
+  it('is not called whispered in an echoing room, and its tips say that the room made it hard', async () => {
+    const random = randomLcg(1);
+    const hall = Float32Array.from({ length: 12_000 }, (_, i) =>
+      i === 0 ? 1 : 0.1 * (random() - 0.5) * 10 ** (-i / 6000),
+    );
+    const echoing = inRoom(withSilence(await clip('en.sheep'), 200, 400), hall);
+    const tipIds = (samples) =>
+      tipsOf(judge(samples, ask('en', 's i p', sound(0))), 'en').map(({ id }) => id);
+    expect(tipIds(echoing)).toContain('generic.hazy');
+    expect(tipIds(echoing)).not.toContain('generic.whispered');
+    expect(tipIds(await clip('en.sheep'))).not.toContain('generic.hazy');
+  });
+
+  it('shows one wrong sound in a long phrase, practised or not', async () => {
+    const words = await Promise.all(['en.dinner', 'en.sheep', 'en.red', 'en.dinner'].map(clip));
+    const phrase = Float32Array.from(words.flatMap((word) => [...word]));
+    for (const focus of [sound(0), undefined]) {
+      const { phones, total } = judge(phrase, ask('en', 'd ɪ n ɚ | ʃ ɑ p | ɹ ɛ d | d ɪ n ɚ', focus));
+      expect(phones[5].score).toBeLessThan(70);
+      expect(phones[4].score).toBeGreaterThanOrEqual(70);
+      expect(total).toBeLessThan(85);
+    }
+  });
+
+  it.each([50, 100, 150, 200, 250])('is known to be cut off when its first %i ms are missing', async (ms) => {
+    const samples = withSilence((await clip('en.sheep')).subarray(16 * ms), 0, 500);
+    expect(takeOf(samples).startsMidSpeech).toBe(true);
+  });
+
   it('is known to have begun before the microphone opened', async () => {
     const samples = await clip('en.dinner');
     const inFirstVowel = samples.findIndex((sample) => sample > 0.1) + 320;
@@ -201,6 +231,11 @@ describe('refusals', () => {
     ['not-speech', Float32Array.from({ length: 16_000 }, () => 0.4 * (random() - 0.5))],
     ['not-speech', hum(random)],
   ])('%s (%#)', (refusal, samples) => expect(refusalOf(samples)).toBe(refusal));
+
+  it('beeps, drones and chords', () => {
+    const takes = Array.from({ length: 12 }, () => takeOf(tones(random)));
+    expect(takes.filter(({ speech }) => speech.isOk())).toHaveLength(0);
+  });
 
   it('clipped', async () => {
     expect(

@@ -12,7 +12,7 @@ import { PASS_SCORE, passes, PRAISE_SCORE, scoreOf } from './scale';
 import { referenceDistance, scoreSound } from './sound';
 
 /** Stored with each attempt. Raise it whenever the same take would score differently. */
-export const SCORER_VERSION = 1;
+export const SCORER_VERSION = 2;
 
 const WEIGHTS = { sound: 0.6, length: 0.2, pitch: 0.2 };
 /** With no one sound being practised, a phone under this fails the word. */
@@ -20,6 +20,9 @@ const CLEARLY_WRONG = 50;
 /** Another word altogether has a sound score under this, and two or more phones wrong that make up this share. */
 const OTHER_WORD_SOUND = 40;
 const OTHER_WORD_SHARE = 0.4;
+
+/** Above this haze, the learner is told that the recording was hard to judge. */
+const HAZY = 0.5;
 
 /** A take with any fault gets no praise. Under that ceiling, a better take still scores more. */
 const FAULT_SLOPE = 0.45;
@@ -54,6 +57,16 @@ const capFor = (score: number): number =>
     ? PASS_SCORE + (score - PASS_SCORE) * 1.1 + 0.5
     : PASS_SCORE - 1 - (PASS_SCORE - 1 - score) * 0.55;
 
+/** A last sound that may have been added or dropped is not named, but from this doubt on the take is not praised. */
+const UNPRAISED_DOUBT = -0.5;
+const POINTS_PER_DOUBT = 10;
+
+function praiseCap({ gaps, phones }: Hearing): number {
+  const last = phones[phones.length - 1];
+  const worst = Math.max(gaps[gaps.length - 1].doubt, last.heard === '' ? last.doubt : -Infinity);
+  return PRAISE_SCORE - 1 + POINTS_PER_DOUBT * Math.max(0, UNPRAISED_DOUBT - worst);
+}
+
 /** What was practised comes first, then the worst. */
 function faultsOf(prompt: Prompt, phones: JudgedPhone[], { doubt, fault }: Prominence): Fault[] {
   const ofPhones = [...phones]
@@ -70,6 +83,7 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
   const track = PitchTrack.of(speech, timing.word);
   const prominence = judgeProminence(speech, prompt, timing, track);
   const contour = track && scorePitch(speech, prompt, timing, track, prominence);
+  const hazy = speech.haze > HAZY;
   const wordLength = scoreWordLength(timing, prompt.references);
 
   const soundScores = phones.map((phone) => phone.sound);
@@ -91,7 +105,7 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
   const length = Math.min(ceiling, wordLength.score, ...phones.map((phone) => phone.length));
   const pitch = contour && Math.min(ceiling, contour.score);
   const faults: Fault[] = isOtherWord ? [{ kind: 'other-word' }] : faultsOf(prompt, phones, prominence);
-  if (!isOtherWord && !track) faults.push({ kind: 'whispered' });
+  if (!isOtherWord && !track && !hazy) faults.push({ kind: 'whispered' });
   if (!isOtherWord && !passes(wordLength.score)) faults.push({ kind: wordLength.slow ? 'slow' : 'fast' });
 
   const weighted =
@@ -101,6 +115,7 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
   const total = Math.min(
     weighted,
     practised === undefined ? 100 : capFor(practised),
+    praiseCap(hearing),
     faults.length > 0 ? PRAISE_SCORE - 1 - (100 - weighted) * FAULT_SLOPE : 100,
   );
   return {
@@ -111,6 +126,7 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
     phones: phones.map(({ shown }) => shown),
     faults,
     curves: contour && contour.curves,
+    hazy,
   };
 }
 

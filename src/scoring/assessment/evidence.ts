@@ -58,8 +58,10 @@ export function readingsAt(alignment: Alignment, timing: Timing, slot: number): 
     .replacements(slot)
     .filter(({ quality }) => own.includes(quality) || !neighbours.includes(quality));
   const readings = readingsOf(fits, own);
-  for (const { quality, features } of readings) {
-    if (isVowel(quality)) features['odd duration'] = oddness(timing, index, quality, speech);
+  // Every Japanese vowel may be long or short, so its duration says nothing of which it is.
+  for (const { quality, features } of speech.language === 'ja' ? [] : readings) {
+    if (isVowel(quality))
+      features[`odd duration, ${speech.language}`] = oddness(timing, index, quality, speech);
   }
   return readings;
 }

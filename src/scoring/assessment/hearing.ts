@@ -12,11 +12,9 @@ export interface Hearing {
   phones: Verdict[];
   gaps: Verdict[];
   timing: Timing;
-  /** How much of the sound the word leaves unexplained, in nats a phone. Natives leave about NATIVE_MISFIT. */
+  /** How much of the sound the word leaves unexplained, in nats a phone. Natives leave about 3. */
   misfit: number;
 }
-
-export const NATIVE_MISFIT = 4;
 
 /** A mistake this sure is written into the word before its neighbours are judged again. */
 const SURE_DOUBT = 0.5;

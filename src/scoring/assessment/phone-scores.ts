@@ -1,12 +1,14 @@
-import { clamp, logSumExp } from '../numbers';
+import { weigh } from '../model/calibration';
+import { logSumExp } from '../numbers';
 import { isLong, withoutLength } from '../phonetics/inventory';
 import { soundOf } from '../phonetics/sounds';
 import { FRAME_MS } from '../signal/front-end';
 import type { Speech } from '../speech';
 import type { Fault, Focus, PhoneScore, Prompt } from '../types';
-import { type Hearing, NATIVE_MISFIT } from './hearing';
+import type { Hearing } from './hearing';
 import { scoreSegmentLength } from './length';
 import { passes, scoreOf } from './scale';
+import { ratingFeatures, sentenceShare } from './sentence';
 import { NO_DOUBT } from './verdicts';
 
 export interface JudgedPhone {
@@ -25,15 +27,24 @@ const LENGTH_ALLOWANCE = 0.5;
 /** A substitute is named only when it holds this share of the doubt. */
 const NAMING_SHARE = 0.45;
 
-const LONGEST_WORD = 8;
+/** The log odds of being marked down at which a phone of a sentence just passes, and the doubt for each unit more. */
+const RATED = { pass: -1.5, scale: 2.2 };
+
+/** However good the rest of a sentence is, a sure mistake in it still shows. */
+const MOST_FORGIVEN = 4;
 
 const isPractised = (focus: Focus | undefined, index: number): boolean =>
   focus?.feature === 'sound' && index >= focus.index && index < focus.index + focus.count;
 
-/** A sentence shows how well its speaker speaks, and so how likely a doubtful sound is to be wrong. A word does not. */
-function sentenceAllowance({ phones, misfit }: Hearing): number {
-  const weight = clamp((phones.length - LONGEST_WORD) / 4, 0, 1);
-  return weight * (1 - 2 * Math.log(clamp(misfit / NATIVE_MISFIT, 0.3, 10)));
+/** Each phone's doubt when it is not the one being practised. */
+function unpractisedDoubts(speech: Speech, focus: Focus | undefined, hearing: Hearing): number[] {
+  const doubts = hearing.phones.map(({ doubt }) => doubt - UNPRACTISED_ALLOWANCE);
+  const share = focus ? 0 : sentenceShare(doubts.length);
+  if (share === 0) return doubts;
+  return ratingFeatures(speech, hearing).map((features, index) => {
+    const rated = RATED.scale * (weigh(speech.model.calibration.rating, features) - RATED.pass);
+    return (1 - share) * doubts[index] + share * Math.max(rated, doubts[index] - MOST_FORGIVEN);
+  });
 }
 
 export function judgePhones(
@@ -45,12 +56,13 @@ export function judgePhones(
     const { doubt, heard } = hearing.gaps[gap];
     return passes(scoreOf(doubt)) ? undefined : heard;
   };
+  const unpractised = unpractisedDoubts(speech, focus, hearing);
   return phones.map(({ ipa }, index) => {
     const verdict = hearing.phones[index];
     const practised = isPractised(focus, index);
-    const allowance = practised && !focus?.absent ? 0 : UNPRACTISED_ALLOWANCE + sentenceAllowance(hearing);
-    const soundDoubt = verdict.doubt - allowance;
-    const lengthDoubt = verdict.lengthDoubt - allowance - LENGTH_ALLOWANCE;
+    const isStrict = practised && !focus?.absent;
+    const soundDoubt = isStrict ? verdict.doubt : unpractised[index];
+    const lengthDoubt = verdict.lengthDoubt - LENGTH_ALLOWANCE - (isStrict ? 0 : UNPRACTISED_ALLOWANCE);
     const sound = scoreOf(soundDoubt);
     const score = scoreOf(logSumExp([soundDoubt, lengthDoubt]));
     const asked = soundOf(language, ipa);
@@ -68,7 +80,7 @@ export function judgePhones(
       shown.heard = isLong(asked) ? withoutLength(asked) : `${asked}ː`;
       faults.push({ kind: isLong(asked) ? 'too-short' : 'too-long', index });
     } else if (!passes(score)) {
-      if (verdict.share >= NAMING_SHARE) shown.heard = verdict.heard;
+      if ((isStrict || verdict.doubt > 0) && verdict.share >= NAMING_SHARE) shown.heard = verdict.heard;
       faults.push({ kind: 'sound', index });
     }
     const [before, after] = [index === 0 ? addedAt(0) : undefined, addedAt(index + 1)];

@@ -1,62 +1,56 @@
 import type { Span } from '../alignment/lattice';
 import { clamp, mean, quantile, range } from '../numbers';
 import type { Speech } from '../speech';
+import { type VoicedPoint, voicedPoints } from './voiced-points';
 
 export const CURVE_POINTS = 20;
 
 const VOICED_PERIODICITY = 0.8;
+/** Echo and noise make a voice less periodic. */
+const HAZE_ALLOWANCE = 0.15;
 const VOICED_LEVEL_DB = -28;
 const MIN_VOICED_FRAMES = 3;
 /** Half the range that a flat voice is credited with, so that a monotone is not stretched into a melody. */
 const MIN_HALF_RANGE_SEMITONES = 2;
-/** A frame this far from the voice around it is creak or an error of the detector. */
-const MAX_JUMP_SEMITONES = 4;
-const OCTAVE = 12;
 
 /** The voice's height through a word: 0 at the speaker's median, and about ±1 at the ends of their range. */
 export class PitchTrack {
-  private constructor(
-    /** By frame of the speech; null where there is no voice. */
-    readonly heights: (number | null)[],
-    private readonly voiced: number[],
-  ) {}
+  /** The semitones in one unit of height. */
+  readonly halfRange: number;
+  private readonly heights: number[];
+
+  constructor(readonly points: VoicedPoint[]) {
+    const tones = points.map(({ tone }) => tone);
+    const median = quantile(tones, 0.5);
+    this.halfRange = Math.max(MIN_HALF_RANGE_SEMITONES, (quantile(tones, 0.95) - quantile(tones, 0.05)) / 2);
+    this.heights = tones.map((tone) => (tone - median) / this.halfRange);
+  }
 
   /** Null for a take with no voice in it. */
-  static of({ pitchHz, periodicity, levelDb }: Speech, { start, end }: Span): PitchTrack | null {
-    const candidates = range(start, end).filter(
-      (frame) => periodicity[frame] > VOICED_PERIODICITY && levelDb[frame] > VOICED_LEVEL_DB,
+  static of(speech: Speech, word: Span): PitchTrack | null {
+    const points = voicedPoints(speech, word);
+    const least = VOICED_PERIODICITY - HAZE_ALLOWANCE * speech.haze;
+    const clear = points.filter(
+      ({ frame }) => speech.periodicity[frame] > least && speech.levelDb[frame] > VOICED_LEVEL_DB,
     );
-    if (candidates.length < MIN_VOICED_FRAMES) return null;
-    const raw = candidates.map((frame) => OCTAVE * Math.log2(pitchHz[frame]));
-    const centre = quantile(raw, 0.5);
-    // Nobody moves more than ten semitones from their median within a word: that is the wrong octave.
-    const folded = raw.map((tone) =>
-      Math.abs(tone - centre) > 10 ? tone - OCTAVE * Math.round((tone - centre) / OCTAVE) : tone,
-    );
-    const steady = range(0, folded.length).filter(
-      (at) =>
-        Math.abs(folded[at] - quantile(folded.slice(Math.max(0, at - 2), at + 3), 0.5)) < MAX_JUMP_SEMITONES,
-    );
-    if (steady.length < MIN_VOICED_FRAMES) return null;
-    const tones = steady.map((at) => folded[at]);
-    const median = quantile(tones, 0.5);
-    const halfRange = Math.max(MIN_HALF_RANGE_SEMITONES, (quantile(tones, 0.95) - quantile(tones, 0.05)) / 2);
-    const heights = new Array<number | null>(pitchHz.length).fill(null);
-    steady.forEach((at, rank) => (heights[candidates[at]] = (tones[rank] - median) / halfRange));
-    return new PitchTrack(
-      heights,
-      steady.map((at) => candidates[at]),
-    );
+    return clear.length < MIN_VOICED_FRAMES ? null : new PitchTrack(points);
   }
 
   /** The height at any time in frames, bridging what has no voice. */
   at(time: number): number {
-    const { voiced, heights } = this;
-    const found = voiced.findIndex((frame) => frame + 0.5 >= time);
-    const next = voiced[found < 0 ? voiced.length - 1 : found];
-    const previous = found <= 0 ? next : voiced[found - 1];
-    const share = next === previous ? 0 : (time - previous - 0.5) / (next - previous);
-    return (heights[previous] ?? 0) * (1 - share) + (heights[next] ?? 0) * share;
+    const { points, heights } = this;
+    const next = points.findIndex(({ frame }) => frame + 0.5 >= time);
+    if (next <= 0) return heights[next === 0 ? 0 : heights.length - 1];
+    const share = (time - points[next - 1].frame - 0.5) / (points[next].frame - points[next - 1].frame);
+    return heights[next - 1] * (1 - share) + heights[next] * share;
+  }
+
+  get highest(): number {
+    return Math.max(...this.heights);
+  }
+
+  lowestFrom(time: number): number {
+    return Math.min(this.at(time), ...this.heights.filter((_, at) => this.points[at].frame >= time));
   }
 
   meanOver({ start, end }: Span): number {
@@ -64,8 +58,9 @@ export class PitchTrack {
   }
 
   voicedShare({ start, end }: Span): number {
-    return mean(
-      this.heights.slice(Math.floor(start), Math.ceil(end)).map((height) => Number(height !== null)),
+    const [first, last] = [Math.floor(start), Math.ceil(end)];
+    return (
+      this.points.filter(({ frame }) => frame >= first && frame < last).length / Math.max(1, last - first)
     );
   }
 

@@ -6,9 +6,10 @@ export const PRAISE_SCORE = 85;
 
 /** Even odds is the pass mark, and a score falls under 50 when a mistake is some five times likelier than none. */
 const SCORE_BY_DOUBT = [
-  [-12, 100],
-  [-6, 97],
-  [-3, 91],
+  [-10, 100],
+  [-5, 98],
+  [-3, 94],
+  [-2, 88],
   [-1, 80],
   [0, 69.5],
   [1.5, 50],

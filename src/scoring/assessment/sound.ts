@@ -4,8 +4,9 @@ import { clamp, mean } from '../numbers';
 import type { Speech } from '../speech';
 import type { Reference } from '../types';
 import type { Timing } from './durations';
-import { type Hearing, NATIVE_MISFIT } from './hearing';
+import type { Hearing } from './hearing';
 import { scoreOf } from './scale';
+import { sentenceShare } from './sentence';
 
 export const MAX_REFERENCES = 3;
 
@@ -35,23 +36,28 @@ function referenceFromTranscription({ model }: Speech, { places, usual }: Timing
 /** Prototypes lie this much further from a native's frames than another native's frames do. */
 const PROTOTYPE_HANDICAP = 0.2;
 
+/** Echo and noise move a take this much further from any reference. */
+const HAZE_HANDICAP = 0.15;
+
 /** The mean frame distance to the nearest native reference, by dynamic time warping. */
 export function referenceDistance(speech: Speech, timing: Timing, references: readonly Reference[]): number {
   const frames = spokenFrames(speech, timing);
-  if (references.length === 0)
-    return warpedDistance(frames, referenceFromTranscription(speech, timing)) - PROTOTYPE_HANDICAP;
-  return Math.min(
-    ...references.slice(0, MAX_REFERENCES).map((reference) => warpedDistance(frames, reference.frames)),
-  );
+  const distances =
+    references.length === 0
+      ? [warpedDistance(frames, referenceFromTranscription(speech, timing)) - PROTOTYPE_HANDICAP]
+      : references.slice(0, MAX_REFERENCES).map((reference) => warpedDistance(frames, reference.frames));
+  return Math.min(...distances) - HAZE_HANDICAP * speech.haze;
 }
 
 /** What natives stay under, and the points lost for each unit beyond it. */
-const DISTANCE = { native: 0.25, points: 30 };
-const MISFIT = { native: NATIVE_MISFIT, points: 1.2 };
-const GAP_LOSS = { native: 6, points: 0.9 };
+const DISTANCE = { native: 0.22, points: 30 };
+const MISFIT = { native: 3, points: 1 };
+const GAP_LOSS = { native: 2, points: 1.5 };
 const PRACTISED_WEIGHT = 0.6;
 /** In a take of more phones than this, each one counts for less. */
 const WORD_PHONES = 5;
+/** What the phones' typical loss counts for in a sentence, however long. */
+const SENTENCE_WEIGHT = 0.35;
 
 const beyond = (value: number, { native, points }: typeof DISTANCE): number =>
   points * Math.max(0, value - native);
@@ -64,12 +70,12 @@ export function scoreSound(
   practisedScore: number | undefined,
 ): number {
   // The root mean square lets one bad phone show in a short word.
-  const wordLoss = Math.sqrt(
-    mean(phoneScores.map((score) => (100 - score) ** 2)) * Math.min(1, WORD_PHONES / phoneScores.length),
-  );
+  const typicalLoss = Math.sqrt(mean(phoneScores.map((score) => (100 - score) ** 2)));
+  const wordLoss = typicalLoss * Math.sqrt(Math.min(1, WORD_PHONES / phoneScores.length));
+  const share = sentenceShare(phoneScores.length);
   const phoneLoss =
     practisedScore === undefined
-      ? wordLoss
+      ? (1 - share) * wordLoss + share * SENTENCE_WEIGHT * typicalLoss
       : PRACTISED_WEIGHT * (100 - practisedScore) + (1 - PRACTISED_WEIGHT) * wordLoss;
   const gapLoss = mean(gaps.map(({ doubt }) => 100 - scoreOf(doubt)));
   const d =

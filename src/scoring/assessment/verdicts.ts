@@ -2,6 +2,7 @@ import type { Alignment } from '../alignment/alignment';
 import { weigh } from '../model/calibration';
 import { indexOfLargest, logSumExp } from '../numbers';
 import { isLong, withoutLength } from '../phonetics/inventory';
+import type { Speech } from '../speech';
 import type { Timing } from './durations';
 import { foreignLead, hasTwoLengths, lengthCounts, lengthFeatures, readingsAt, readingsOf } from './evidence';
 
@@ -18,9 +19,18 @@ export interface Verdict {
 export const NO_DOUBT = -12;
 
 /** How much less likely than the right sound each kind of mistake is held to be, before listening. */
-const LOG_PRIORS = { common: -1.9, other: -3.2, dropped: -3.2, added: -2.8, addedLast: -2 };
+const LOG_PRIORS = {
+  swapped: { common: -1.6, other: -4 },
+  dropped: { common: -2.4, last: -3.3, other: -4.6 },
+  added: { last: -2, other: -3.2 },
+};
 /** Turns a difference in cosine into log odds. */
 const FOREIGN_SCALE = 25;
+
+/** Echo and noise make right sounds doubtful too, and must not be blamed on the learner. */
+const HAZE = { harmless: 0.2, allowance: 3.3 };
+
+export const hazeAllowance = ({ haze }: Speech): number => HAZE.allowance * Math.max(0, haze - HAZE.harmless);
 
 interface Rival {
   sound: string;
@@ -63,24 +73,26 @@ export function judgeSlot(alignment: Alignment, timing: Timing, slot: number): V
   const { index, sounds: accepted, optional } = alignment.slots[slot];
   if (accepted.length === 0) return CLEAR;
   const [asked] = accepted;
+  const place = timing.places[index];
   const own = [...accepted.map(withoutLength), ...(optional ? [''] : [])];
   const common = (calibration.languages[speech.language].confusions[asked] ?? []).map(withoutLength);
   const priorOf = (sound: string): number =>
-    LOG_PRIORS[common.includes(sound) ? 'common' : sound ? 'other' : 'dropped'];
+    sound
+      ? LOG_PRIORS.swapped[common.includes(sound) ? 'common' : 'other']
+      : LOG_PRIORS.dropped[common.includes(sound) ? 'common' : place.after ? 'other' : 'last'];
 
   const readings = readingsAt(alignment, timing, slot).map(({ quality, features }) => ({
     sound: quality,
     score: weigh(calibration.sound, features),
   }));
   const right = logSumExp(readings.filter(({ sound }) => own.includes(sound)).map(({ score }) => score));
-  const verdict = verdictFrom(right, [
+  const verdict = verdictFrom(right + hazeAllowance(speech), [
     ...readings
       .filter(({ sound }) => !own.includes(sound))
       .map(({ sound, score }) => ({ sound, score: score + priorOf(sound) })),
     ...foreignRivals(alignment, slot, readings[indexOfLargest(readings.map(({ score }) => score))]),
   ]);
 
-  const place = timing.places[index];
   const longOdds = (quality: string): number =>
     weigh(calibration.long, lengthFeatures(alignment, timing, slot, quality));
   const heardLong = hasTwoLengths(speech, place, verdict.heard) && longOdds(verdict.heard) > 0;
@@ -88,7 +100,7 @@ export function judgeSlot(alignment: Alignment, timing: Timing, slot: number): V
     ...verdict,
     heard: heardLong ? `${verdict.heard}ː` : soundFor(alignment, verdict.heard),
     lengthDoubt: lengthCounts(speech, place, accepted)
-      ? longOdds(own[0]) * (isLong(asked) ? -1 : 1)
+      ? longOdds(own[0]) * (isLong(asked) ? -1 : 1) - hazeAllowance(speech)
       : NO_DOUBT,
   };
 }
@@ -102,9 +114,9 @@ export function judgeGap(alignment: Alignment, gap: number): Verdict {
     sound: quality,
     score:
       weigh(speech.model.calibration.sound, features) +
-      (quality ? LOG_PRIORS[gap === slots.length ? 'addedLast' : 'added'] : 0),
+      (quality ? LOG_PRIORS.added[gap === slots.length ? 'last' : 'other'] : 0),
   }));
   const [nothing, ...rivals] = readings;
-  const verdict = verdictFrom(nothing.score, rivals);
+  const verdict = verdictFrom(nothing.score + hazeAllowance(speech), rivals);
   return { ...verdict, heard: soundFor(alignment, verdict.heard) };
 }

@@ -20,6 +20,8 @@ export const calibrationSchema = z.object({
   long: weightsSchema,
   stress: weightsSchema,
   accent: weightsSchema,
+  /** Whether a teacher would mark a phone of a sentence down. */
+  rating: weightsSchema,
   /** Japanese: the pitch of a mora, from -1 to 1. */
   melody: weightsSchema,
   languages: z.record(

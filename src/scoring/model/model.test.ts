@@ -16,8 +16,8 @@ function outputsFor(hops) {
   for (const hop of hops)
     network.pushHop(
       cepstra.next(
-        hop.slice(0, -1).map((decibels) => 10 ** (decibels / 10)),
-        hop.at(-1),
+        hop.slice(0, -2).map((decibels) => 10 ** (decibels / 10)),
+        { periodicity: hop.at(-2), hz: 2 ** hop.at(-1) },
       ),
     );
   const values = network.finish();

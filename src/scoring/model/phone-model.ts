@@ -8,7 +8,7 @@ import { calibrationSchema } from './calibration';
 import { type DenseLayer, MAX_INPUTS, OUTPUT_GROUP } from './dense';
 import { BLOCK_TAPS, FRAME_INPUTS, STEM_TAPS } from './network';
 
-export const MODEL_FORMAT = 1;
+export const MODEL_FORMAT = 2;
 export const EMBEDDING_SIZE = 24;
 
 const finite = float32Bytes.refine((values) => values.every(Number.isFinite));
@@ -30,7 +30,7 @@ const partsSchema = z.object({
       sounds: z.array(z.string()),
       /** The sounds without their length. The frame output has silence, then two halves of each. */
       qualities: z.array(z.string()),
-      /** The sequence output, the frame output, the embedding, then stress. */
+      /** The sequence output, the frame output, the embedding, stress, then haze. */
       output: denseSchema,
     }),
   ),
@@ -61,7 +61,7 @@ function partsFit({ stem, blocks, languages, universal, prototypes }: PhoneModel
         String(qualities) === String([...new Set(expected.map(withoutLength))]) &&
         qualities.every((quality) => universal.includes(quality)) &&
         readsInputs(output, channels) &&
-        output.biases.length >= 3 + sounds.length + 2 * qualities.length + EMBEDDING_SIZE
+        output.biases.length >= 4 + sounds.length + 2 * qualities.length + EMBEDDING_SIZE
       );
     }) &&
     prototypes.length === (1 + 2 * universal.length) * EMBEDDING_SIZE

@@ -1,5 +1,5 @@
 import { HOP_SAMPLES, melSpectrum, SAMPLE_RATE_HZ, WINDOW_SAMPLES } from './mel-spectrum';
-import { detectPitch, PITCH_FILTER, PITCH_RATE_HZ, PITCH_REACH } from './pitch-detector';
+import { detectPitch, PITCH_FILTER, PITCH_RATE_HZ, PITCH_REACH, type PitchEstimate } from './pitch-detector';
 import { Resampler } from './resampler';
 import { SampleBuffer } from './sample-buffer';
 
@@ -12,7 +12,7 @@ const LEAD_IN = FRAME_SAMPLES;
 const DECIMATION = SAMPLE_RATE_HZ / PITCH_RATE_HZ;
 
 /** Called for each 10 ms hop. `melPower` is only valid during the call. */
-export type HopListener = (melPower: Float64Array, periodicity: number) => void;
+export type HopListener = (melPower: Float64Array, pitch: PitchEstimate) => void;
 
 /** Samples in at any rate; spectra, pitch and level out, as the audio arrives. */
 export class FrontEnd {
@@ -61,13 +61,13 @@ export class FrontEnd {
       const centre = (start + HOP_SAMPLES) / DECIMATION;
       // The pitch window reaches further ahead than the spectra do.
       if (centre + PITCH_REACH > this.lowBand.length) return;
-      const { hz, periodicity } = detectPitch(this.lowBand.data, centre);
-      this.pitchHz.push(hz);
-      this.periodicity.push(periodicity);
+      const pitch = detectPitch(this.lowBand.data, centre);
+      this.pitchHz.push(pitch.hz);
+      this.periodicity.push(pitch.periodicity);
       this.power.push(variance(this.audio.data, start, FRAME_SAMPLES));
       const windowStart = start - (WINDOW_SAMPLES - HOP_SAMPLES) / 2;
-      this.onHop(melSpectrum(this.audio.data, windowStart), periodicity);
-      this.onHop(melSpectrum(this.audio.data, windowStart + HOP_SAMPLES), periodicity);
+      this.onHop(melSpectrum(this.audio.data, windowStart), pitch);
+      this.onHop(melSpectrum(this.audio.data, windowStart + HOP_SAMPLES), pitch);
     }
   }
 }

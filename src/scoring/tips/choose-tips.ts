@@ -117,10 +117,14 @@ export function chooseTips(
   symbolId: string | null,
 ): Tip[] {
   if (assessment.total >= PRAISE_SCORE) return [tipOf(GENERIC.praise)];
-  const book = new RuleBook(rules, symbolId);
+  const onRecording = assessment.hazy ? [tipOf(GENERIC.hazy)] : [];
+  const onSpeech = tipsOnSpeech(assessment, new RuleBook(rules, symbolId));
+  return [...onSpeech.slice(0, MAX_TIPS - onRecording.length), ...onRecording];
+}
+
+function tipsOnSpeech(assessment: Assessment, book: RuleBook): Tip[] {
   const tips = assessment.faults.map((fault) => tipFor(fault, assessment.phones, book));
-  if (tips.length > 0)
-    return tips.filter((tip, i) => tips.findIndex(({ id }) => id === tip.id) === i).slice(0, MAX_TIPS);
+  if (tips.length > 0) return tips.filter((tip, i) => tips.findIndex(({ id }) => id === tip.id) === i);
 
   // Nothing was wrong enough to name, so the advice is for whatever fell short, or else for the weakest phone.
   const short = (['sound', 'length', 'pitch'] as const).flatMap((component) => {

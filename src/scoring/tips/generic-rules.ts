@@ -34,6 +34,11 @@ export const GENERIC = {
     'pitch',
     'That sounded whispered. Use your normal speaking voice, so that its pitch can be heard.',
   ),
+  hazy: rule(
+    'hazy',
+    'sound',
+    'Echo or noise made this hard to judge. Hold the phone closer, or find a quieter place.',
+  ),
   slow: rule('slow', 'length', 'That was slower than native speakers say it. Try it in one smooth breath.'),
   fast: rule('fast', 'length', 'That was quicker than native speakers say it. Give the vowels more time.'),
   'too-short': rule('too-short', 'length', 'Hold it for about twice as long as a short one.'),

@@ -25,6 +25,7 @@ export function takeOf({ word, focus }: ExampleWord, total: number, heard?: stri
       })),
       faults: heard === undefined ? [] : [{ kind: 'sound', index: focus.index }],
       curves: null,
+      hazy: false,
     },
     tips: [{ id: 'generic.sound', text: '' }],
     samples: Float32Array.from({ length: 800 }, (_, index) => 0.5 * Math.sin((index * (total + 50)) / 500)),

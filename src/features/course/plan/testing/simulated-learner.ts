@@ -28,7 +28,7 @@ export function assessmentOf(word: Word, wrong: readonly string[], focus?: Focus
   );
   const practisedWrongly = focus?.feature === 'sound' && phones[focus.index]?.score === WRONG;
   const total = practisedWrongly ? WRONG_TOTAL : faults.length > 0 ? TOTAL_WITH_A_SLIP : RIGHT;
-  return { total, sound: total, length: RIGHT, pitch: RIGHT, phones, faults, curves: null };
+  return { total, sound: total, length: RIGHT, pitch: RIGHT, phones, faults, curves: null, hazy: false };
 }
 
 /** Goes through the course as the screens do, on real storage. Only the scorer is stood in for. */
