@@ -21,7 +21,7 @@ const native = (path: string) => join(DEFAULT_CORPUS, 'native', `${path}.opus`);
 const SYNTHETIC: Pair[] = [
   { exampleId: 'en.r.red', right: clipOf('en.red'), wrong: clipOf('en.led'), heard: 'l' },
   { exampleId: 'fr.y.jus', right: clipOf('fr.jus'), wrong: clipOf('fr.joue'), heard: 'u' },
-  { exampleId: 'de.oeoe.schoen', right: clipOf('de.schoen'), wrong: clipOf('de.schon'), heard: 'oː' },
+  { exampleId: 'de.ueue.tuer', right: clipOf('de.tuer'), wrong: clipOf('de.tier'), heard: 'iː' },
   { exampleId: 'ja.e.eki', right: clipOf('ja.eki'), wrong: clipOf('ja.iki'), heard: 'i' },
 ];
 

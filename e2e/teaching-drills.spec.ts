@@ -151,7 +151,7 @@ test.describe('minimal pairs', () => {
   for (const [contrastId, language, target, other] of [
     ['en.r-l', 'en', 'red', 'led'],
     ['fr.y-u', 'fr', 'jus', 'joue'],
-    ['de.oeoe-oo', 'de', 'schön', 'schon'],
+    ['de.ueue-ii', 'de', 'Tür', 'Tier'],
     ['ja.e-i', 'ja', '駅', '息'],
   ] as const) {
     test(`speaking says which of ${target} and ${other} it heard`, async ({ page, app, microphone }) => {

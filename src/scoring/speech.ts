@@ -24,6 +24,8 @@ export interface Speech {
   stress: Float32Array;
   /** How much echo and noise hide the speech, from 0 to 1. */
   haze: number;
+  /** How far, in logits, speech leads silence in the loud frames. */
+  lead: number;
   /** The largest of `frames`. */
   bestLogits: number[];
   pitchHz: number[];
@@ -37,8 +39,8 @@ const TRIM_DB = -40;
 const MARGIN_FRAMES = 10;
 const MIN_SPEECH_FRAMES = 4;
 
-/** How far, in logits, speech must lead silence in the take's loud frames. Clean speech leads by 4 or more. */
-const MIN_SPEECH_LEAD = 1.6;
+/** Clean speech leads by 4 or more, and echo lowers that. */
+const MIN_SPEECH_LEAD = { clean: 2.8, hazy: 1.5 };
 /** A take that opens this loud, with speech this soon, was begun before the microphone opened. */
 const UNDER_WAY_DB = -20;
 const UNDER_WAY_FRAMES = 5;
@@ -101,7 +103,9 @@ export function findSpeech(
   const firstFrame = Math.max(0, spoken[0] - MARGIN_FRAMES);
   const end = Math.min(power.length, spoken[spoken.length - 1] + 1 + MARGIN_FRAMES);
   const lead = sum(spoken.map((frame) => power[frame] * leadAt(frame))) / sum(power.slice(firstFrame, end));
-  if (lead < MIN_SPEECH_LEAD) return err('not-speech');
+  const hazeAt = (frame: number): number => outputs[frame * width + embeddingStart + EMBEDDING_SIZE + 1];
+  const haze = clamp(mean(spoken.map(hazeAt)), 0, 1);
+  if (lead < (1 - haze) * MIN_SPEECH_LEAD.clean + haze * MIN_SPEECH_LEAD.hazy) return err('not-speech');
 
   const frameCount = end - firstFrame;
   const columns = Array.from({ length: embeddingStart + EMBEDDING_SIZE + 1 }, (_, index) => {
@@ -121,11 +125,8 @@ export function findSpeech(
     frames: columns.slice(frameStart, embeddingStart),
     embedding: unitVectors(columns.slice(embeddingStart), frameCount),
     stress: columns[embeddingStart + EMBEDDING_SIZE],
-    haze: clamp(
-      mean(spoken.map((frame) => outputs[frame * width + embeddingStart + EMBEDDING_SIZE + 1])),
-      0,
-      1,
-    ),
+    haze,
+    lead,
     bestLogits: classes.slice(firstFrame, end).map((best, frame) => columns[frameStart + best][frame]),
     pitchHz: pitchHz.slice(firstFrame, end),
     periodicity: periodicity.slice(firstFrame, end),

@@ -1,6 +1,6 @@
 import type { Alignment } from '../alignment/alignment';
 import { weigh } from '../model/calibration';
-import { indexOfLargest, logSumExp } from '../numbers';
+import { clamp, indexOfLargest, logSumExp } from '../numbers';
 import { isLong, withoutLength } from '../phonetics/inventory';
 import type { Speech } from '../speech';
 import type { Timing } from './durations';
@@ -30,7 +30,13 @@ const FOREIGN_SCALE = 25;
 /** Echo and noise make right sounds doubtful too, and must not be blamed on the learner. */
 const HAZE = { harmless: 0.2, allowance: 3.3 };
 
-export const hazeAllowance = ({ haze }: Speech): number => HAZE.allowance * Math.max(0, haze - HAZE.harmless);
+/** A sound that is barely speech is like every word, and with any allowance would pass for each. */
+const LEAD = { barely: 1.5, clear: 3.5 };
+
+const hazeAllowance = ({ haze, lead }: Speech): number =>
+  HAZE.allowance *
+  Math.max(0, haze - HAZE.harmless) *
+  clamp((lead - LEAD.barely) / (LEAD.clear - LEAD.barely), 0, 1);
 
 interface Rival {
   sound: string;
