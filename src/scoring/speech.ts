@@ -2,10 +2,11 @@ import { err, ok, type Result } from 'neverthrow';
 
 import type { Span } from './alignment/lattice';
 import { EMBEDDING_SIZE, type PhoneModel } from './model/phone-model';
-import { clamp, mean, quantile, sum } from './numbers';
+import { clamp, mean, sum } from './numbers';
 import { isVowel, type LanguageCode } from './phonetics/inventory';
 import type { FrontEnd } from './signal/front-end';
 import type { Refusal } from './types';
+import { isUnderWay, levelsOf } from './under-way';
 
 /** The stretch of a take that holds speech, as the phone model saw it. Every array has one value a frame. */
 export interface Speech {
@@ -41,23 +42,6 @@ const MIN_SPEECH_FRAMES = 4;
 
 /** Clean speech leads by 4 or more, and echo lowers that. */
 const MIN_SPEECH_LEAD = { clean: 2.8, hazy: 1.5 };
-/** A take that opens this loud, with speech this soon, was begun before the microphone opened. */
-const UNDER_WAY_DB = -20;
-const UNDER_WAY_FRAMES = 5;
-
-/** The model may take the end of a cut-off s or ʃ for noise, but it stands this far above the background. */
-const ABOVE_BACKGROUND_DB = 15;
-
-function isUnderWay(levelDb: number[], firstSpoken: number): boolean {
-  const background = quantile(levelDb, 0.1);
-  const runsIntoSpeech = levelDb
-    .slice(1, firstSpoken)
-    .every((level) => level > background + ABOVE_BACKGROUND_DB);
-  return (
-    Math.max(levelDb[0], levelDb[1]) > UNDER_WAY_DB && (firstSpoken < UNDER_WAY_FRAMES || runsIntoSpeech)
-  );
-}
-
 /** The model's best guess at each frame: 0 for no speech, else a frame class. */
 function bestClasses(outputs: Float32Array, width: number, start: number, count: number): number[] {
   const classes: number[] = [];
@@ -90,8 +74,7 @@ export function findSpeech(
   const width = output.biases.length;
   const frameStart = 1 + sounds.length;
   const embeddingStart = frameStart + 1 + 2 * qualities.length;
-  const peak = Math.max(...power);
-  const levelDb = power.map((value) => 10 * Math.log10(value / peak + 1e-9));
+  const levelDb = levelsOf(power);
 
   const classes = bestClasses(outputs, width, frameStart, embeddingStart - frameStart);
   const spoken = classes.flatMap((best, frame) => (best > 0 && levelDb[frame] > TRIM_DB ? [frame] : []));

@@ -9,6 +9,7 @@ import { FrontEnd } from './signal/front-end';
 import { SAMPLE_RATE_HZ } from './signal/mel-spectrum';
 import { findSpeech, type Speech } from './speech';
 import type { Refusal } from './types';
+import { isUnderWay, levelsOf } from './under-way';
 
 /** One recording, analysed and ready to be compared with any word of its language. */
 export interface Take {
@@ -47,7 +48,11 @@ export class TakeAnalyser {
     const speech = checkLevel(samples, durationMs, this.frontEnd.power).andThen(() =>
       findSpeech(this.model, this.language, outputs, this.frontEnd),
     );
-    return { samples, durationMs, speech, startsMidSpeech: speech.isOk() && speech.value.underWayAtStart };
+    const startsMidSpeech = speech.match(
+      ({ underWayAtStart }) => underWayAtStart,
+      (refusal) => refusal === 'not-speech' && isUnderWay(levelsOf(this.frontEnd.power)),
+    );
+    return { samples, durationMs, speech, startsMidSpeech };
   }
 }
 
