@@ -71,7 +71,7 @@ class Batches:
                 present[span] = 1
                 self._write_targets(targets[:, span], utterance.segments, lead, language)
                 labels = [segment.label for segment in utterance.segments if segment.label]
-                # Only the frame output learns to refuse tunes and barks, or the other would lose steady voices too.
+                # Only the frame output learns to refuse tunes: this one would lose steady voices too.
                 if labels and all(label.trust == 1 for label in labels):
                     spans.append((start, length))
                     sequences.append(

@@ -116,7 +116,7 @@ export function assessSpeech(speech: Speech, prompt: Prompt): Assessment {
     weighted,
     practised === undefined ? 100 : capFor(practised),
     praiseCap(hearing),
-    faults.length > 0 ? PRAISE_SCORE - 1 - (100 - weighted) * FAULT_SLOPE : 100,
+    faults.length > 0 || !track ? PRAISE_SCORE - 1 - (100 - weighted) * FAULT_SLOPE : 100,
   );
   return {
     total: Math.round(total),
