@@ -71,7 +71,7 @@ export function accentCandidates(
     // A flat word sinks too. Its shape may be an accent's, but not its size in semitones.
     for (const name in moves) {
       signs[name] = clamp(moves[name], -2.5, 2.5);
-      signs[`${name}, semitones`] = Math.asinh((moves[name] * track.halfRange) / 3);
+      signs[`${name}, semitones`] = track.inSemitones(moves[name]);
     }
     // A fall shows less when it has only one mora to go, and sooner within a syllable.
     const sameSyllable = morae[mora + 1].phoneIndex === morae[mora].phoneIndex || sound(mora + 1) === 'ɴ';

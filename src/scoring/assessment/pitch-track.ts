@@ -16,7 +16,7 @@ const MIN_HALF_RANGE_SEMITONES = 2;
 /** The voice's height through a word: 0 at the speaker's median, and about ±1 at the ends of their range. */
 export class PitchTrack {
   /** The semitones in one unit of height. */
-  readonly halfRange: number;
+  private readonly halfRange: number;
   private readonly heights: number[];
 
   constructor(readonly points: VoicedPoint[]) {
@@ -43,6 +43,11 @@ export class PitchTrack {
     if (next <= 0) return heights[next === 0 ? 0 : heights.length - 1];
     const share = (time - points[next - 1].frame - 0.5) / (points[next].frame - points[next - 1].frame);
     return heights[next - 1] * (1 - share) + heights[next] * share;
+  }
+
+  /** A change in height by its size in semitones, with large ones drawn in. */
+  inSemitones(change: number): number {
+    return Math.asinh((change * this.halfRange) / 3);
   }
 
   get highest(): number {

@@ -13,12 +13,13 @@ export function stressCandidates(
 ): { index: number; features: Features }[] {
   const vowels = timing.places.filter(({ sound }) => isVowel(sound)).map(({ index }) => index);
   const heights = vowels.map((index) => track?.meanOver(timing.spans[index]) ?? 0);
+  const inSemitones = (change: number): number => track?.inSemitones(change) ?? 0;
   return vowels.map((index, syllable) => {
     const span = timing.spans[index];
     const frames = range(span.start, Math.min(speech.frameCount, Math.max(span.end, span.start + 1)));
     const isLast = syllable === vowels.length - 1;
     const move = track ? track.at(span.end) - track.at(span.start) : 0;
-    const inSemitones = (change: number): number => Math.asinh((change * (track?.halfRange ?? 0)) / 3);
+
     const nextEnd = timing.spans[vowels[isLast ? syllable : syllable + 1]].end;
     const fall = inSemitones(heights[syllable] - (track?.at(nextEnd) ?? 0));
     const onset = timing.durations[index - 1] > 0 && !isVowel(timing.places[index].before);
